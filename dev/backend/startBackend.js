@@ -1,0 +1,26 @@
+import { startMailServer } from '../mail/startMailServer.js';
+import { seedCatalog } from '../seed/seedCatalog.js';
+import { seedTestLogins } from '../seed/seedTestLogins.js';
+import { getPorts } from './addresses.js';
+import { connectToEmulators } from './connectToEmulators.js';
+import { assertEmulatorProgramsInstalled, assertPortsFree } from './prerequisites.js';
+import { startEmulators } from './startEmulators.js';
+
+/**
+ * Starts the emulators and the mail server with fresh data, and returns the backend's services.
+ * Without `catalogDirectory` the catalog is the invented sample.
+ */
+export async function startBackend(onExit, { catalogDirectory, printsMail = false } = {}) {
+  const { expo: _expoPort, console: _consolePort, ...backendPorts } = getPorts();
+  assertEmulatorProgramsInstalled();
+  await assertPortsFree(backendPorts);
+
+  console.log('Starting the emulators...');
+  await startMailServer(onExit, { printsMail });
+  await startEmulators(onExit);
+
+  const services = connectToEmulators();
+  await seedCatalog(services, { catalogDirectory });
+  await seedTestLogins(services);
+  return services;
+}

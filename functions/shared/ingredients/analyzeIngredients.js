@@ -1,0 +1,3 @@
+export function analyzeIngredients() {
+  return { allergens: { contains: [], mayContain: [] }, labelScore: null, ingredientNotes: [] };
+}

@@ -1,0 +1,3 @@
+export function splitIngredientText(text) {
+  return { ingredients: text.split(/\s*[,;]\s*/).filter(Boolean), allergenStatement: null };
+}

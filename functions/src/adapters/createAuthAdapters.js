@@ -1,0 +1,5 @@
+export const AUTH_SECRETS = [];
+
+export function createAuthAdapters() {
+  return {};
+}

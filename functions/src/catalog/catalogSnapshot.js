@@ -1,0 +1,3 @@
+export async function writeCatalogSnapshot() {}
+
+export async function compactCatalogSnapshot() {}
