@@ -1,13 +1,11 @@
-import { stageBarWrite } from '../../functions/src/catalog/barRepository.js';
-import { buildBar } from '../../functions/src/catalog/buildBar.js';
-import { writeCatalogSnapshot } from '../../functions/src/catalog/catalogSnapshot.js';
-import { FEATURED_BARS } from '../sampleCatalog/featuredBars.js';
+import { writeBars } from '../../scripts/catalog/writeBars.js';
+import { generateSampleCatalog } from '../sampleCatalog/generateSampleCatalog.js';
 
-export async function seedCatalog({ firestore }) {
-  const batch = firestore.batch();
-  for (const facts of Object.values(FEATURED_BARS)) {
-    stageBarWrite(firestore, batch, { bar: buildBar(facts) });
-  }
-  await batch.commit();
-  await writeCatalogSnapshot(firestore);
+/** Fills an empty database with `barCount` sample bars. */
+export async function seedCatalog({ firestore }, { barCount } = {}) {
+  const bars = generateSampleCatalog({ barCount });
+  await writeBars(
+    firestore,
+    bars.map((bar) => ({ bar })),
+  );
 }
