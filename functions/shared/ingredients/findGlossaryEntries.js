@@ -1,0 +1,58 @@
+import { getGlossaryIndex } from './glossaryIndex.js';
+import { tokenizeIngredientText } from './tokenizeIngredientText.js';
+
+/** Tokens, hence "san" for "sans". */
+const NEGATING_PREFIXES = new Set(['no', 'non', 'without', 'san', 'ni', 'senza', 'sin', 'ohne']);
+const NEGATING_SUFFIX_PATTERN = /^free$|frei(e[mnr]?)?$/;
+
+/** OCR reads the footnote marks † and ° as trailing letters: "cocoa buttertt". */
+function removeFootnoteLetters(token, vocabulary) {
+  if (vocabulary.has(token)) return token;
+  const candidates = [token.replace(/[to]$/, ''), token.replace(/tt$/, '')];
+  return candidates.find((word) => word.length > 3 && vocabulary.has(word)) ?? token;
+}
+
+function matchPhrase(tokens, startIndex, phraseTrie) {
+  let match = null;
+  let node = phraseTrie.children.get(tokens[startIndex]);
+  for (let endIndex = startIndex + 1; node; endIndex += 1) {
+    if (node.entry) match = { entries: [node.entry], endIndex };
+    node = node.children.get(tokens[endIndex]);
+  }
+  return match;
+}
+
+function matchStems(tokens, index, { stemPattern, entriesByStem }) {
+  const token = tokens[index];
+  const stems = NEGATING_SUFFIX_PATTERN.test(token) ? [] : (token.match(stemPattern) ?? []);
+  const entries = stems.map((stem) => entriesByStem.get(stem)).filter(Boolean);
+  return { entries, endIndex: index + 1 };
+}
+
+function isNegated(tokens, startIndex, endIndex) {
+  const nextToken = tokens[endIndex];
+  return (
+    NEGATING_PREFIXES.has(tokens[startIndex - 1]) || nextToken === 'free' || nextToken === 'frei'
+  );
+}
+
+/**
+ * Returns the glossary entries that `text` names, in order and with repeats. A negation removes
+ * only the adjacent term, so "lactose-free milk" still names milk.
+ */
+export function findGlossaryEntries(text) {
+  const glossaryIndex = getGlossaryIndex();
+  const tokens = tokenizeIngredientText(text).map((token) =>
+    removeFootnoteLetters(token, glossaryIndex.vocabulary),
+  );
+  const entries = [];
+  let index = 0;
+  while (index < tokens.length) {
+    const match =
+      matchPhrase(tokens, index, glossaryIndex.phraseTrie) ??
+      matchStems(tokens, index, glossaryIndex);
+    if (!isNegated(tokens, index, match.endIndex)) entries.push(...match.entries);
+    index = match.endIndex;
+  }
+  return entries;
+}
