@@ -10,6 +10,8 @@ import { DAY_MS } from '../../../shared/durations.js';
 import { MAX_DEVICE_COUNT } from '../linkPurchase.js';
 import { unlinkUserPurchases } from '../unlinkUserPurchases.js';
 
+jest.mock('firebase-functions/logger');
+
 let server;
 let now;
 
