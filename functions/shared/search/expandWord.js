@@ -1,0 +1,82 @@
+export const MATCH_QUALITIES = { exact: 1, prefix: 0.8, typo: 0.7, twoTypos: 0.55 };
+
+const MIN_PREFIX_LENGTH = 2;
+const MIN_ONE_TYPO_LENGTH = 3;
+const MIN_TWO_TYPO_LENGTH = 7;
+const MIN_COMPOUND_PART_LENGTH = 2;
+const MAX_CORRECTED_LENGTH = 30;
+
+function listTranspositions(word) {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2),
+  );
+}
+
+/** Returns the two indexed words that form `word` ("rittersport"), or none. */
+export function splitCompound(postings, word) {
+  if (word.length > MAX_CORRECTED_LENGTH) return [];
+  const lastIndex = word.length - MIN_COMPOUND_PART_LENGTH;
+  for (let index = lastIndex; index >= MIN_COMPOUND_PART_LENGTH; index -= 1) {
+    const parts = [word.slice(0, index), word.slice(index)];
+    if (parts.every((part) => postings.has(part))) return parts;
+  }
+  return [];
+}
+
+/** Joins neighbors that are one indexed word ("val rhona"), unless both are indexed themselves. */
+export function joinSplitWords(postings, words) {
+  const joinedWords = [];
+  for (const word of words) {
+    const previousWord = joinedWords.at(-1);
+    const isSplit =
+      previousWord !== undefined &&
+      postings.has(previousWord + word) &&
+      !(postings.has(previousWord) && postings.has(word));
+    joinedWords.push(isSplit ? joinedWords.pop() + word : word);
+  }
+  return joinedWords;
+}
+
+/** Returns a map from the indexed words that equal or complete `word` to their match quality. */
+export function findCompletions(postings, word) {
+  const qualities = new Map();
+  if (word.length >= MIN_PREFIX_LENGTH) {
+    for (const match of postings.atPrefix(word).keys()) {
+      qualities.set(match, MATCH_QUALITIES.prefix);
+    }
+  }
+  const singular = word.replace(/(?<=...)s$/, '');
+  if (postings.has(singular)) qualities.set(singular, MATCH_QUALITIES.prefix);
+  if (postings.has(word)) qualities.set(word, MATCH_QUALITIES.exact);
+  return qualities;
+}
+
+/** Returns a map from the indexed words that `word` may misspell to their match quality. */
+export function findCorrections(postings, word) {
+  const qualities = new Map();
+  const isCorrectable = word.length >= MIN_ONE_TYPO_LENGTH && word.length <= MAX_CORRECTED_LENGTH;
+  if (!isCorrectable || /^\d+$/.test(word)) return qualities;
+
+  const maxDistance = word.length >= MIN_TWO_TYPO_LENGTH ? 2 : 1;
+  for (const [match, [, distance]] of postings.fuzzyGet(word, maxDistance)) {
+    qualities.set(match, distance > 1 ? MATCH_QUALITIES.twoTypos : MATCH_QUALITIES.typo);
+  }
+  // The Levenshtein distance of fuzzyGet counts two swapped letters as two edits.
+  for (const match of listTranspositions(word)) {
+    if (postings.has(match)) qualities.set(match, MATCH_QUALITIES.typo);
+  }
+  if (qualities.size > 0) return qualities;
+  return new Map(splitCompound(postings, word).map((part) => [part, MATCH_QUALITIES.typo]));
+}
+
+/** Returns one map with the highest quality of each word in `qualityMaps`. */
+export function mergeQualities(qualityMaps) {
+  const merged = new Map();
+  for (const qualities of qualityMaps) {
+    for (const [word, quality] of qualities) {
+      merged.set(word, Math.max(quality, merged.get(word) ?? 0));
+    }
+  }
+  return merged;
+}

@@ -1,0 +1,27 @@
+const CONNECTIVES = `a al alla and au aux avec by con d de del della des di du e el en et for from
+  in l la le les mit of the to und w with y`;
+const PRODUCT_WORDS = `bar bars bean beans cacao choc choco chocolade chocolat chocolate chocolates
+  chocolatier cioccolato co cocoa company kakao schokolade tablet tableta tablette tavoletta`;
+const MARKETING_WORDS = `artisan artisanal award batch bio bittersweet certified craft crafted dark
+  direct edition ethically extra fair fairtrade fine finest free gluten gourmet hand handcrafted
+  handmade kosher limited made natural organic origin origine premium pure single small sourced
+  trade vegan winning`;
+const LABEL_WORDS = `cent content g gram grams min minimum net ounces oz per percent solids weight wt`;
+
+/** Words that most wrappers print. They affect the order of results, but select none. */
+const GENERIC_WORDS = new Set(
+  [CONNECTIVES, PRODUCT_WORDS, MARKETING_WORDS, LABEL_WORDS].flatMap((words) => words.split(/\s+/)),
+);
+
+const GENERIC_PREFIXES = new Set(
+  [...GENERIC_WORDS].flatMap((word) => [...word].map((_, index) => word.slice(0, index + 1))),
+);
+
+export function isGenericWord(word) {
+  return GENERIC_WORDS.has(word);
+}
+
+/** True for a generic word or its beginning, which the user may still be typing. */
+export function isGenericPrefix(word) {
+  return GENERIC_PREFIXES.has(word);
+}

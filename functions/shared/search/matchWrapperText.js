@@ -1,0 +1,99 @@
+import { splitWords } from '../normalizeText.js';
+import { FIELD_WEIGHTS } from './createWordIndex.js';
+import { joinSplitWords, MATCH_QUALITIES, mergeQualities, splitCompound } from './expandWord.js';
+import { isGenericWord } from './genericWords.js';
+import { parseSearchText } from './parseSearchText.js';
+
+const MIN_SELECTING_LENGTH = 3;
+const MIN_CORRECTED_LENGTH = 5;
+const MIN_COMPOUND_LENGTH = 8;
+/** Text recognition produces short words from artwork, so a word's weight grows up to this length. */
+const FULL_WEIGHT_LENGTH = 6;
+const GENERIC_WORD_WEIGHT = 0.1;
+const ORIGIN_WEIGHT = 0.3;
+const PERCENT_FACTOR = 1.25;
+const MAKER_AND_NAME_WEIGHT = 2;
+const MIN_RELEVANCE = 0.4;
+/** Candidates far below the best one are omitted. */
+const MIN_RELATIVE_RELEVANCE = 0.4;
+
+function findIndexedWords(postings, word) {
+  if (postings.has(word)) return [[word, MATCH_QUALITIES.exact]];
+  // A web address often holds the maker's name without spaces.
+  const parts = word.length >= MIN_COMPOUND_LENGTH ? splitCompound(postings, word) : [];
+  if (parts.length > 0) return parts.map((part) => [part, MATCH_QUALITIES.exact]);
+  if (word.length < MIN_CORRECTED_LENGTH) return [];
+  return [...postings.fuzzyGet(word, 1).keys()].map((match) => [match, MATCH_QUALITIES.typo]);
+}
+
+function findCandidates(postings, words) {
+  const candidates = new Set();
+  for (const word of words) {
+    if (word.length < MIN_SELECTING_LENGTH || isGenericWord(word)) continue;
+    postings.get(word).forEach((fieldWeight, document) => {
+      if (fieldWeight >= FIELD_WEIGHTS.name) candidates.add(document);
+    });
+  }
+  return candidates;
+}
+
+/** Returns a function that weighs a word from 0 to 1, by its length and its rarity in the index. */
+function createWordWeigher({ postings, documents }) {
+  const weights = new Map();
+  const computeRarity = (documentCount) => Math.log(1 + documents.size / documentCount);
+
+  function computeWeight(word) {
+    if (isGenericWord(word)) return GENERIC_WORD_WEIGHT;
+    const rarity = computeRarity(postings.get(word).size) / computeRarity(1);
+    return rarity * Math.min(1, word.length / FULL_WEIGHT_LENGTH);
+  }
+
+  return function weighWord(word) {
+    if (!weights.has(word)) weights.set(word, computeWeight(word));
+    return weights.get(word);
+  };
+}
+
+/** Returns the weight of the `words` that were read, reduced by the share that was not. */
+function measureEvidence(words, { qualities, weighWord }) {
+  let matchedWeight = 0;
+  let totalWeight = 0;
+  for (const word of words) {
+    matchedWeight += weighWord(word) * (qualities.get(word) ?? 0);
+    totalWeight += weighWord(word);
+  }
+  return matchedWeight && (matchedWeight * matchedWeight) / totalWeight;
+}
+
+function measureRelevance({ bar, makerWords, nameWords, titleWords }, reading) {
+  const omitMakerWords = (words) => words.filter((word) => !makerWords.includes(word));
+  const maker = measureEvidence(makerWords, reading);
+  const name = Math.max(
+    measureEvidence(omitMakerWords(titleWords), reading),
+    measureEvidence(omitMakerWords(nameWords), reading),
+  );
+  const origin = measureEvidence(splitWords(bar.origins[0]?.country ?? ''), reading);
+  const relevance =
+    maker + name + origin * ORIGIN_WEIGHT + Math.sqrt(maker * name) * MAKER_AND_NAME_WEIGHT;
+  return reading.percents.has(bar.cocoaPercent) ? relevance * PERCENT_FACTOR : relevance;
+}
+
+/**
+ * Returns `{ matches: [{ bar, relevance }] }` for the recognized text of a wrapper. Most of that
+ * text is noise, so it measures how much of each bar's maker and name appears in the text.
+ */
+export function matchWrapperText(index, wrapperText) {
+  const { postings } = index;
+  const { words, percents } = parseSearchText(wrapperText);
+  const distinctWords = [...new Set([...words, ...joinSplitWords(postings, words)])];
+  const qualities = mergeQualities(distinctWords.map((word) => findIndexedWords(postings, word)));
+  const reading = { qualities, percents: new Set(percents), weighWord: createWordWeigher(index) };
+
+  const matches = [...findCandidates(postings, qualities.keys())].map((document) => ({
+    bar: document.bar,
+    relevance: measureRelevance(document, reading),
+  }));
+  const bestRelevance = matches.reduce((best, { relevance }) => Math.max(best, relevance), 0);
+  const minRelevance = Math.max(MIN_RELEVANCE, bestRelevance * MIN_RELATIVE_RELEVANCE);
+  return { matches: matches.filter(({ relevance }) => relevance >= minRelevance) };
+}
