@@ -9,7 +9,7 @@ const MAX_CORRECTED_LENGTH = 30;
 function listTranspositions(word) {
   return Array.from(
     { length: word.length - 1 },
-    (_, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2),
+    (unused, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2),
   );
 }
 

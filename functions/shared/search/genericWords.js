@@ -14,7 +14,7 @@ const GENERIC_WORDS = new Set(
 );
 
 const GENERIC_PREFIXES = new Set(
-  [...GENERIC_WORDS].flatMap((word) => [...word].map((_, index) => word.slice(0, index + 1))),
+  [...GENERIC_WORDS].flatMap((word) => [...word].map((unused, index) => word.slice(0, index + 1))),
 );
 
 export function isGenericWord(word) {
