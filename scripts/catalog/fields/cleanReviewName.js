@@ -1,0 +1,38 @@
+import { toTitleCase } from './toTitleCase.js';
+
+/** The reviewer's abbreviations and frequent typos. */
+const REPLACEMENTS = [
+  [/,? w\/ ?/g, ' with '],
+  [/\b(?:b\.|batch) ?#?(?=[\dA-Z])/gi, 'Batch '],
+  [/\blot ?# ?/gi, 'Lot '],
+  [/,? ?\(also [^)]*\)/g, ''],
+  [/(?<=\d )h\./g, 'Harvest'],
+  [/(?<=\dhr )c\./g, 'Conche'],
+  [/(?<=^|, )H\. /g, 'Hacienda '],
+  [/(?<=Duarte )P\.|\bProv\./g, 'Province'],
+  [/(?<=\p{Ll} )P\.(?=,|$| with)/gu, 'Plantation'],
+  [/(?<=\p{Ll} )E\.?(?=,|$| with)/gu, 'Estate'],
+  [/(?<=\p{Ll} )V\.(?=,|$)/gu, 'Valley'],
+  [/(?<=\p{Ll} )R\.(?=,|$)/gu, 'River'],
+  [/(?<=\p{Ll} )D\.(?=,|$)/gu, 'District'],
+  [/\bMtn\b\.?/g, 'Mountain'],
+  [/\bDom(?:in)?\. ?Rep\b\.?/g, 'Dominican Republic'],
+  [/\bMad\b\.?(?=[,;]|$)/g, 'Madagascar'],
+  [/\bVen\b\.?(?=[,;)]|$)/g, 'Venezuela'],
+  [/\bCarribean\b/g, 'Caribbean'],
+  [/\binbs\b/g, 'nibs'],
+  // A numbered recipe is followed by codes for its roast and conche, as in "#212, LR, SC".
+  [/(?<=#\d+), [LMD]R[ ,-]+[SML0-]C\b|, [LMD]R-[SML]C(?=, #)/g, ''],
+  [/ ?[,;] ?/g, ', '],
+  [/"/g, ''],
+  [/ \)/g, ')'],
+];
+
+/** Returns the name of a Flavors of Cacao row with its abbreviations expanded, in title case. */
+export function cleanReviewName(text) {
+  const name = REPLACEMENTS.reduce(
+    (partialName, [pattern, replacement]) => partialName.replace(pattern, replacement),
+    text,
+  );
+  return toTitleCase(name.trim(), { keepsAcronyms: true });
+}

@@ -1,0 +1,41 @@
+import { normalizeText } from '../../../functions/shared/normalizeText.js';
+import { findOriginsInText } from './origins.js';
+
+const COCOA_PATTERN = /cacao|cocoa|kakao/;
+const OTHER_INGREDIENT =
+  '(vanill\\w*|vainilla|vaniglia|sucre|sugar|zucchero|azucar|\\w*zucker|cafe|coffee|caffe|poivre|pepper|baies?|noix|nuts?|noci|coco|mangue|sel|salt|gingembre|cannelle|rhum|rum)';
+/** "vanille Bourbon de Madagascar": an ingredient and the rest of its clause. */
+const OTHER_INGREDIENT_CLAUSE_PATTERN = new RegExp(`\\b${OTHER_INGREDIENT}\\b[^,;.]*`, 'g');
+/** "Madagascar vanilla", "Brazil nuts". */
+const OTHER_INGREDIENT_ATTRIBUTE_PATTERN = /\w+ (bourbon )?(vanilla|vanille|nuts?|coffee)\b/g;
+
+function findCacaoOrigins(text) {
+  return findOriginsInText(
+    normalizeText(text.replace(/['’]/g, ' '))
+      .replace(OTHER_INGREDIENT_ATTRIBUTE_PATTERN, '')
+      .replace(OTHER_INGREDIENT_CLAUSE_PATTERN, ''),
+  );
+}
+
+function listCocoaClauses(text) {
+  return text
+    .split(/[,;.](?![^()]*\))/)
+    .filter((clause) => COCOA_PATTERN.test(clause.toLowerCase()));
+}
+
+/** The `origins` column covers every ingredient, so several countries there are ambiguous. */
+function findDeclaredOrigins(originText) {
+  const origins = findCacaoOrigins(originText);
+  return origins.length === 1 ? origins : [];
+}
+
+/** Returns the cacao origins that an Open Food Facts product states, from its surest field. */
+export function findProductOrigins({ name, genericName, ingredientText, originText }) {
+  const candidates = [
+    findCacaoOrigins(name),
+    findCacaoOrigins(genericName),
+    findCacaoOrigins(listCocoaClauses(ingredientText).join(', ')),
+    findDeclaredOrigins(originText),
+  ];
+  return candidates.find((origins) => origins.length > 0) ?? [];
+}
