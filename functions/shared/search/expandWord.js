@@ -2,6 +2,7 @@ export const MATCH_QUALITIES = { exact: 1, prefix: 0.8, typo: 0.7, twoTypos: 0.5
 
 const MIN_PREFIX_LENGTH = 2;
 const MIN_ONE_TYPO_LENGTH = 3;
+const MIN_DISTANT_CORRECTION_LENGTH = 6;
 const MIN_TWO_TYPO_LENGTH = 7;
 const MIN_COMPOUND_PART_LENGTH = 2;
 const MAX_CORRECTED_LENGTH = 30;
@@ -52,12 +53,15 @@ export function findCompletions(postings, word) {
   return qualities;
 }
 
-/** Returns a map from the indexed words that `word` may misspell to their match quality. */
-export function findCorrections(postings, word) {
-  const qualities = new Map();
-  const isCorrectable = word.length >= MIN_ONE_TYPO_LENGTH && word.length <= MAX_CORRECTED_LENGTH;
-  if (!isCorrectable || /^\d+$/.test(word)) return qualities;
+function isCorrectable(word) {
+  const hasCorrectableLength =
+    word.length >= MIN_ONE_TYPO_LENGTH && word.length <= MAX_CORRECTED_LENGTH;
+  return hasCorrectableLength && !/^\d+$/.test(word);
+}
 
+/** Returns a map from the indexed words that `word` may misspell to their match quality. */
+function findCorrections(postings, word) {
+  const qualities = new Map();
   const maxDistance = word.length >= MIN_TWO_TYPO_LENGTH ? 2 : 1;
   for (const [match, [, distance]] of postings.fuzzyGet(word, maxDistance)) {
     qualities.set(match, distance > 1 ? MATCH_QUALITIES.twoTypos : MATCH_QUALITIES.typo);
@@ -66,8 +70,41 @@ export function findCorrections(postings, word) {
   for (const match of listTranspositions(word)) {
     if (postings.has(match)) qualities.set(match, MATCH_QUALITIES.typo);
   }
-  if (qualities.size > 0) return qualities;
-  return new Map(splitCompound(postings, word).map((part) => [part, MATCH_QUALITIES.typo]));
+  return qualities;
+}
+
+/** Returns the indexed words that begin with `word` after one edit past its first letter. */
+function findMisspelledCompletions(postings, word) {
+  // `word` has only letters and digits, so it needs no escaping.
+  const patterns = [...word].slice(1).flatMap((letter, index, letters) => {
+    const head = letters.slice(0, index).join('');
+    const tail = letters.slice(index + 1).join('');
+    return [`${head}.?${tail}`, `${head}.${letter}${tail}`];
+  });
+  const editedPrefix = new RegExp(`^.(?:${patterns.join('|')})`, 'u');
+  return [...postings.atPrefix(word[0]).keys()].filter((match) => editedPrefix.test(match));
+}
+
+/** The slower and looser lookups, for a word that has no completion and no correction. */
+function findDistantCorrections(postings, word) {
+  const matches = splitCompound(postings, word);
+  if (word.length >= MIN_DISTANT_CORRECTION_LENGTH) {
+    matches.push(...findMisspelledCompletions(postings, word));
+    for (const transposition of listTranspositions(word)) {
+      matches.push(...postings.fuzzyGet(transposition, 1).keys());
+    }
+  }
+  return new Map(matches.map((match) => [match, MATCH_QUALITIES.twoTypos]));
+}
+
+/** Returns the `completions` and `corrections` of a typed word, as maps to match quality. */
+export function expandWord(postings, word) {
+  const completions = findCompletions(postings, word);
+  if (!isCorrectable(word)) return { completions, corrections: new Map() };
+
+  const corrections = findCorrections(postings, word);
+  if (completions.size + corrections.size > 0) return { completions, corrections };
+  return { completions, corrections: findDistantCorrections(postings, word) };
 }
 
 /** Returns one map with the highest quality of each word in `qualityMaps`. */

@@ -1,5 +1,5 @@
 import { sortByScore } from './barOrder.js';
-import { findCompletions, findCorrections, joinSplitWords, mergeQualities } from './expandWord.js';
+import { expandWord, findCompletions, joinSplitWords, mergeQualities } from './expandWord.js';
 import { isGenericPrefix, isGenericWord } from './genericWords.js';
 import { parseSearchText } from './parseSearchText.js';
 
@@ -35,18 +35,18 @@ function findStrengths(postings, qualities) {
   return strengths;
 }
 
-/** Returns the documents that match the most `terms` with the fewest corrections. */
-function selectCandidates(postings, terms) {
+/** Returns each document that matches one of `terms`, with its totals over all of them. */
+function collectCandidates(postings, terms) {
   const candidates = new Map();
-  let bestCredit = Math.min(SUFFICIENT_CREDIT, terms.length / 2);
 
   function addMatch(document, strength, credit) {
-    const candidate = candidates.get(document) ?? { document, strength: 0, credit: 0, count: 0 };
+    if (!candidates.has(document)) {
+      candidates.set(document, { document, strength: 0, credit: 0, termCount: 0 });
+    }
+    const candidate = candidates.get(document);
     candidate.strength += strength;
     candidate.credit += credit;
-    candidate.count += 1;
-    candidates.set(document, candidate);
-    bestCredit = Math.max(bestCredit, candidate.credit);
+    candidate.termCount += 1;
   }
 
   for (const { completions, corrections } of terms) {
@@ -56,7 +56,25 @@ function selectCandidates(postings, terms) {
       if (!strengths.has(document)) addMatch(document, strength, CORRECTED_WORD_CREDIT);
     });
   }
-  return [...candidates.values()].filter((candidate) => candidate.credit === bestCredit);
+  return [...candidates.values()];
+}
+
+function getBestCredit(candidates) {
+  return candidates.reduce((best, { credit }) => Math.max(best, credit), 0);
+}
+
+/** Selects the documents that match all `terms` with the fewest corrections, else the closest. */
+function selectCandidates(postings, terms) {
+  const candidates = collectCandidates(postings, terms);
+  const completeMatches = candidates.filter(({ termCount }) => termCount === terms.length);
+  if (completeMatches.length > 0) {
+    const bestCredit = getBestCredit(completeMatches);
+    return completeMatches.filter(({ credit }) => credit === bestCredit);
+  }
+  // A stray word can match the wrong bar by chance, so bars that match one word fewer stay.
+  const sufficientCredit = Math.min(SUFFICIENT_CREDIT, terms.length / 2);
+  const minCredit = Math.max(sufficientCredit, getBestCredit(candidates) - 1);
+  return candidates.filter(({ credit }) => credit >= minCredit);
 }
 
 function listConditions(percents, typeWords) {
@@ -104,17 +122,13 @@ export function matchQuery({ postings, documents }, bars, query) {
   const words = [...new Set(joinSplitWords(postings, typedWords))].slice(0, MAX_WORD_COUNT);
   const { typeWords, selectingWords } = classifyWords(words, percents);
   const conditions = listConditions(percents, typeWords);
-  const completions = new Map(words.map((word) => [word, findCompletions(postings, word)]));
-  const terms = selectingWords.map((word) => ({
-    completions: completions.get(word),
-    corrections: findCorrections(postings, word),
-  }));
+  const terms = selectingWords.map((word) => expandWord(postings, word));
 
   const hasOnlyConditions = terms.length === 0 && conditions.length > 0;
   let candidates = hasOnlyConditions
-    ? sortByScore(bars).map((bar) => ({ document: documents.get(bar), strength: 0, count: 0 }))
+    ? sortByScore(bars).map((bar) => ({ document: documents.get(bar), strength: 0 }))
     : selectCandidates(postings, terms);
-  let isPartialMatch = candidates[0]?.count < terms.length;
+  let isPartialMatch = candidates[0]?.termCount < terms.length;
 
   for (const condition of conditions) {
     const satisfying = candidates.filter(({ document }) => condition(document));
@@ -123,7 +137,7 @@ export function matchQuery({ postings, documents }, bars, query) {
   }
 
   const qualities = mergeQualities([
-    ...completions.values(),
+    ...words.map((word) => findCompletions(postings, word)),
     ...terms.map((term) => term.corrections),
   ]);
   const matches = candidates.map((candidate) => ({
