@@ -1,11 +1,18 @@
+import { ALLERGEN_KEYS } from './allergens.js';
 import { explainIngredients } from './explainIngredients.js';
-import { findAllergens, findScopedEntries } from './findAllergens.js';
+import { findScopedEntries } from './findScopedEntries.js';
 import { scoreLabel } from './scoreLabel.js';
 
-function findPresentEntries(ingredient) {
-  return findScopedEntries(ingredient)
-    .filter(({ scope }) => scope === 'present')
-    .map(({ entry }) => entry);
+function selectEntries(scopedEntries, expectedScope) {
+  return scopedEntries.filter(({ scope }) => scope === expectedScope).map(({ entry }) => entry);
+}
+
+function collectAllergens(scopedEntries) {
+  const [contains, traces] = ['present', 'trace'].map((scope) => {
+    const entries = selectEntries(scopedEntries, scope);
+    return ALLERGEN_KEYS.filter((key) => entries.some((entry) => entry.allergen === key));
+  });
+  return { contains, mayContain: traces.filter((key) => !contains.includes(key)) };
 }
 
 /** Derives the allergen lines, the label score and the ingredient explanations of a bar. */
@@ -15,9 +22,13 @@ export function analyzeIngredients({
   origins = [],
   cocoaPercent = null,
 }) {
-  const entriesByIngredient = ingredients.map(findPresentEntries);
+  const scopedEntriesByIngredient = ingredients.map(findScopedEntries);
+  const statementEntries = findScopedEntries(allergenStatement ?? '');
+  const entriesByIngredient = scopedEntriesByIngredient.map((scopedEntries) =>
+    selectEntries(scopedEntries, 'present'),
+  );
   return {
-    allergens: findAllergens([...ingredients, allergenStatement ?? '']),
+    allergens: collectAllergens([...scopedEntriesByIngredient.flat(), ...statementEntries]),
     labelScore: scoreLabel(entriesByIngredient, origins),
     ingredientNotes: explainIngredients(entriesByIngredient, cocoaPercent),
   };

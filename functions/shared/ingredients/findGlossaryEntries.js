@@ -1,16 +1,10 @@
+import { correctToken } from './correctToken.js';
 import { getGlossaryIndex } from './glossaryIndex.js';
 import { tokenizeIngredientText } from './tokenizeIngredientText.js';
 
 /** Tokens, hence "san" for "sans". */
-const NEGATING_PREFIXES = new Set(['no', 'non', 'without', 'san', 'ni', 'senza', 'sin', 'ohne']);
+const NEGATING_PREFIXES = new Set('no non without san ni senza sin ohne zonder uden'.split(' '));
 const NEGATING_SUFFIX_PATTERN = /^free$|frei(e[mnr]?)?$/;
-
-/** OCR reads the footnote marks † and ° as trailing letters: "cocoa buttertt". */
-function removeFootnoteLetters(token, vocabulary) {
-  if (vocabulary.has(token)) return token;
-  const candidates = [token.replace(/[to]$/, ''), token.replace(/tt$/, '')];
-  return candidates.find((word) => word.length > 3 && vocabulary.has(word)) ?? token;
-}
 
 function matchPhrase(tokens, startIndex, phraseTrie) {
   let match = null;
@@ -43,7 +37,7 @@ function isNegated(tokens, startIndex, endIndex) {
 export function findGlossaryEntries(text) {
   const glossaryIndex = getGlossaryIndex();
   const tokens = tokenizeIngredientText(text).map((token) =>
-    removeFootnoteLetters(token, glossaryIndex.vocabulary),
+    correctToken(token, glossaryIndex.vocabulary),
   );
   const entries = [];
   let index = 0;

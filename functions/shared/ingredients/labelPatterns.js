@@ -15,12 +15,13 @@ function createPattern(alternatives) {
 
 /** Starts a statement about possible traces. */
 export const TRACE_PATTERN = createPattern([
-  '(?:may|might|can) (?:also )?(?:conta|be present|include)',
+  '(?:may|might|can) (?:also )?(?:cont|be present|include)',
   '(?:contains? |contient (?:des )?|contiene |enthalt )?(?:traces?|tracce|trazas?|spuren|sporen)\\b',
   'peu(?:t|vent) (?:aussi |egalement |eventuellement )?cont',
   'presence (?:possible|eventuelle|fortuite)',
   '(?:puo|possono|potrebbe|puede|pueden|pode).? (?:anche )?conte',
   'kann?\\b',
+  'moze zawierac|muze obsahovat',
   '(?:made|manufactured|produced|processed|packed|packaged|prepared|crafted) (?:in|on|with|using) [^,.;]{0,30}(?:facility|factory|plant|equipment|line|kitchen|environment)',
   'shared (?:equipment|facility|line)',
   '(?:fabrique|elabore|produit|prepare|conditionne)e?s? dans',
@@ -32,7 +33,7 @@ export const TRACE_PATTERN = createPattern([
 
 /** Starts a statement of what the bar contains. "Contains 2% or less of" continues a list. */
 export const CONTAINS_PATTERN = createPattern([
-  '(?:contains?|contient|contiene|enthalt)\\b(?!:? ?(?:\\d|less|moins|one or))',
+  '(?:contains?|contient|contiene|enthalt)\\b(?!:? ?(?:\\d|less|moins|one or|cocoa solids))',
   'allerg[a-z]* ?(?::|advice|information)',
   'for allergens',
 ]);
@@ -49,18 +50,21 @@ export const ABSENCE_PATTERN = createPattern([
   'enthalt kein',
 ]);
 
+/** "Milk ingredients" is itself an ingredient. At the start of a text the colon is optional. */
 export const HEADING_PATTERN =
-  /(?<!milk |dairy |wheat |soy |nut )\b(?:ingredient(?:s|i|es|e)?|zutaten|composition) ?[:;]/;
+  /(?<!milk |dairy )\b(?:i?ngredient(?:s|i|es|e)?|zutaten|composition)(?: biologiques)? ?[:;]|^(?:ingredient(?:s|i|es)|zutaten)\b/;
 
 /** Starts a footnote or other wrapper text that follows the ingredient list. */
 export const FOOTNOTE_PATTERN = createPattern([
-  "(?:ingredients? |produits? )?(?:agricoles? )?[il]ssue?s?(?:\\(e?s?\\))? d[eu']",
-  'ingredients? (?:biologiques?|d.origine|from|conformes?)',
+  "(?:\\d+ ?% des )?(?:ingredients? |produits? )?(?:agricoles? )?[il]ssue?s?(?:\\(e?s?\\))? d[eu']",
+  '(?:\\d+ ?% des )?ingredients? (?:biologiques?|d.origine|from|conformes?)',
   '(?:ingredienti |proveniente |provenienti )?da agricoltura',
   '(?:procedentes? )?de (?:agricultura|cultivo) ecolog',
   'aus (?:kontrolliert|biologisch|okologisch|fairem)',
   'from organic (?:farming|agriculture)',
+  'fair ?trade certified(?! [a-z]* ?(?:coco|caca|sugar|choco|vanil))',
   'bilan massique|mass balance|rainforest alliance cert|certifie rainforest',
+  'elabore a partir de',
   'www\\.|https?:',
   '(?:a )?conserver |conservare |conservar |store (?:in|at)|keep (?:in|cool)|trocken',
   'a consommer|best before|da consumarsi|mindestens haltbar',
@@ -69,7 +73,9 @@ export const FOOTNOTE_PATTERN = createPattern([
 
 /** A declaration of content, such as "Cocoa solids: 70% minimum", which is not an ingredient. */
 export const DECLARATION_PATTERN = createPattern([
-  '(?:min|mini|minimum|minimo|mindestens|mind)\\b',
-  '(?:cocoa|cacao|milk) (?:solids|content):? ?\\d',
-  'teneur|kakaoanteil|kakaogehalt',
+  '(?<!de |di |du |en |of )(?:cacao|cocoa|kakao) ?(?:: ?\\d|:? ?(?:[\\d.,]+ ?% ?)?min)',
+  '(?:cocoa|cacao|milk) (?:solids|content)(?: in [a-z ]{1,25})?:? ?(?:\\d|min)',
+  '(?:[\\d.,]+ ?% )?minimum (?:de )?(?:[\\d.,]+ ?% )?(?:d[eu] cacao|dans le chocolat)',
+  'teneur (?:minim[a-z]* )?(?:en|de) cacao|cacao ?: au moins',
+  'kakaoanteil|kakaogehalt|solidos de cacao',
 ]);

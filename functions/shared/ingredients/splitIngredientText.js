@@ -11,14 +11,23 @@ import {
 import { maskBrackets, splitTopLevel } from './splitTopLevel.js';
 
 const LIST_END_PATTERN = new RegExp(
-  [ABSENCE_PATTERN, TRACE_PATTERN, CONTAINS_PATTERN, HEADING_PATTERN, FOOTNOTE_PATTERN]
-    .map((pattern) => pattern.source)
-    .join('|'),
+  [
+    TRACE_PATTERN.source,
+    CONTAINS_PATTERN.source,
+    FOOTNOTE_PATTERN.source,
+    // Elsewhere in a sentence the claim is about one ingredient: "lecithin free from soy".
+    `^(?:(?:this|our|ce|notre|questo|este|diese[sr]?) [^,;]{0,40})?${ABSENCE_PATTERN.source}`,
+  ].join('|'),
 );
 
-/** A comma or period between digits is a decimal mark. */
+const SECTION_SEPARATOR_PATTERN = new RegExp(HEADING_PATTERN, 'g');
+// A comma or period between digits is a decimal mark.
 const SENTENCE_SEPARATOR_PATTERN = /\.(?!\d)/g;
-const ITEM_SEPARATOR_PATTERN = /[;•|]|,(?!\d)|(?<!\d),|\s[-–]\s/g;
+const ITEM_SEPARATOR_PATTERN = /[;•⚫|]|,(?!\d)|(?<!\d),|\s[-–]\s/g;
+
+const ITEM_PREFIX_PATTERN =
+  /^(?:(?:and|et|und|y) |(?:contains )?(?:less than [\d.]+ ?%|[\d.]+ ?% or less) of:?|[\s:+-])+/i;
+const ACRONYM_PATTERN = /^(?:PGPR|TBHQ|BH[AT]|E ?\d+[A-Z]?)$/;
 
 /** Removes emphasis and footnote marks. A mark at the start of a line ends the sentence. */
 function removeMarkup(text) {
@@ -27,64 +36,89 @@ function removeMarkup(text) {
     .replace(/&lt;/g, '<')
     .replace(/&gt;/g, '>')
     .replace(/&amp;/g, '&')
-    .replace(/([^,\s])\s*\n[ *°º¹²³†‡]*[*°º¹²³†‡]/g, '$1. ')
+    .replace(/([^,\s]) *\r?\n *[*°º¹²³†‡]/g, '$1. ')
     .replace(/&quot;|[_*°º¹²³†‡®™"]/g, '')
-    .replace(/\(\s*\)/g, '')
-    .replace(/\s+/g, ' ');
+    .replace(/\s+/g, ' ')
+    .replace(/\( ?\)/g, '')
+    .trim();
 }
 
-/** Separates a title such as "Dark chocolate 70%. Ingredients:" from the list after it. */
-function splitAtHeading(text) {
-  const heading = HEADING_PATTERN.exec(foldText(text));
-  const title = text.slice(0, heading?.index ?? 0);
-  const isTitle = heading && splitTopLevel(title, ITEM_SEPARATOR_PATTERN).length <= 1;
-  if (!isTitle) return { title: '', body: text };
-  return { title, body: text.slice(heading.index + heading[0].length) };
-}
-
-function splitAtListEnd(text) {
-  const endIndex = maskBrackets(foldText(text)).search(LIST_END_PATTERN);
-  if (endIndex === -1) return { listText: text, trailingText: '' };
-  return { listText: text.slice(0, endIndex), trailingText: text.slice(endIndex) };
-}
-
-/** After the first sentence, unknown text is more often a slogan than an ingredient. */
-function isIngredient(item, sentenceIndex) {
-  if (!/\p{L}{2}|E ?\d{3}/u.test(item)) return false;
-  const isCompound = /[([{].*,/.test(item);
-  if (!isCompound && DECLARATION_PATTERN.test(maskBrackets(foldText(item)))) return false;
-  return sentenceIndex === 0 || findGlossaryEntries(item).length > 0;
+/** Splits `text` before the first match of `pattern` that is outside brackets. */
+function splitBefore(text, pattern) {
+  const index = maskBrackets(foldText(text)).search(pattern);
+  return index === -1 ? [text, ''] : [text.slice(0, index), text.slice(index)];
 }
 
 function formatIngredient(item) {
-  const text = item.replace(/^(?:and|et|und|y) |^[\s:+-]+|[\s:+([-]+$/gi, '');
-  const isUpperCase = text === text.toUpperCase() && /\p{L}{5}|^SALT|^MILK/u.test(text);
+  const text = item.replace(ITEM_PREFIX_PATTERN, '').replace(/[\s:+([-]+$/, '');
+  const isUpperCase = text === text.toUpperCase() && !ACRONYM_PATTERN.test(text);
   const casedText = isUpperCase ? text.toLowerCase() : text;
   return casedText.charAt(0).toUpperCase() + casedText.slice(1);
 }
 
-function namesAllergen(text) {
-  return findGlossaryEntries(text).some((entry) => entry.allergen);
+/** Returns `{ ingredient, otherText }`, where `ingredient` is null if `item` holds none. */
+function parseItem(item, isFirstSentence) {
+  const isCompound = findGlossaryEntries(item.match(/[([{].*/)?.[0] ?? '').length > 1;
+  const [name, declaration] = isCompound ? [item, ''] : splitBefore(item, DECLARATION_PATTERN);
+  const entries = findGlossaryEntries(name);
+  // "Dark chocolate: cocoa 70% minimum" names what the declaration is about.
+  const isSubject = declaration && entries.every((entry) => entry.key.includes('chocolate'));
+  // After the first sentence, unknown text is more often a slogan than an ingredient.
+  const isPlausible = entries.length > 0 || (isFirstSentence && /\p{L}{2}|E ?\d{3}/u.test(name));
+  return isPlausible && !isSubject
+    ? { ingredient: formatIngredient(name), otherText: declaration }
+    : { ingredient: null, otherText: item };
+}
+
+/** A title such as "Dark chocolate" names one thing; a list names several. */
+function isList(ingredients) {
+  const text = ingredients.join(', ');
+  return /,(?!\d)/.test(text) && findGlossaryEntries(text).length > 1;
+}
+
+/** Parses the text under one heading. The list ends at the first statement that follows it. */
+function parseSection(text) {
+  const ingredients = [];
+  const otherTexts = [];
+  let isListEnded = false;
+  splitTopLevel(text, SENTENCE_SEPARATOR_PATTERN).forEach((sentence, sentenceIndex) => {
+    const [listText, statement] = isListEnded
+      ? ['', sentence]
+      : splitBefore(sentence, LIST_END_PATTERN);
+    for (const item of splitTopLevel(listText, ITEM_SEPARATOR_PATTERN)) {
+      const { ingredient, otherText } = parseItem(item, sentenceIndex === 0);
+      if (ingredient) ingredients.push(ingredient);
+      otherTexts.push(otherText);
+    }
+    otherTexts.push(statement);
+    if (statement && ingredients.length > 0) isListEnded = true;
+  });
+  return { text, ingredients, otherTexts };
+}
+
+function formatStatement(texts) {
+  const sentences = texts
+    .flatMap((text) => splitTopLevel(text, SENTENCE_SEPARATOR_PATTERN))
+    .filter((sentence) => findGlossaryEntries(sentence).some((entry) => entry.allergen))
+    .map((sentence) => `${sentence.replace(/^[\s,;]+|[\s,;]+$/g, '')}.`);
+  return sentences.join(' ') || null;
 }
 
 /**
- * Splits the ingredient text of a wrapper into its top-level `ingredients`. Every other sentence
- * that names an allergen is kept in `allergenStatement`, so splitting never loses an allergen.
+ * Splits the ingredient text of a wrapper into its top-level `ingredients`; of a list repeated in
+ * several languages it takes the first. Every other sentence that names an allergen is kept in
+ * `allergenStatement`, so splitting never loses an allergen.
  */
 export function splitIngredientText(text) {
-  const { title, body } = splitAtHeading(removeMarkup(text));
-  const { listText, trailingText } = splitAtListEnd(body);
-  const ingredients = [];
-  const otherTexts = [title];
-  splitTopLevel(listText, SENTENCE_SEPARATOR_PATTERN).forEach((sentence, sentenceIndex) => {
-    for (const item of splitTopLevel(sentence, ITEM_SEPARATOR_PATTERN)) {
-      if (isIngredient(item, sentenceIndex)) ingredients.push(formatIngredient(item));
-      else otherTexts.push(item);
-    }
-  });
-  const statements = [...otherTexts, trailingText]
-    .flatMap((otherText) => splitTopLevel(otherText, SENTENCE_SEPARATOR_PATTERN))
-    .filter(namesAllergen)
-    .map((sentence) => `${sentence.replace(/^[\s,;]+|[\s,;]+$/g, '')}.`);
-  return { ingredients, allergenStatement: statements.join(' ') || null };
+  const sections = splitTopLevel(removeMarkup(text), SECTION_SEPARATOR_PATTERN).map(parseSection);
+  const listSection =
+    sections.find((section) => isList(section.ingredients)) ??
+    sections.findLast((section) => section.ingredients.length > 0);
+  const otherTexts = sections.flatMap((section) =>
+    section === listSection ? section.otherTexts : [section.text],
+  );
+  return {
+    ingredients: listSection?.ingredients ?? [],
+    allergenStatement: formatStatement(otherTexts),
+  };
 }

@@ -1,5 +1,8 @@
+import { foldText } from './labelPatterns.js';
+
 /** Returns `text` with the content of each matched pair of brackets replaced by "#". */
 export function maskBrackets(text) {
+  if (!/[([{]/.test(text)) return text;
   const characters = text.split('');
   const openingIndexes = [];
   for (const { 0: bracket, index } of text.matchAll(/[()[\]{}]/g)) {
@@ -12,11 +15,11 @@ export function maskBrackets(text) {
   return characters.join('');
 }
 
-/** Splits `text` at the matches of the global `separatorPattern` that are outside brackets. */
+/** Splits `text` where the global `separatorPattern` matches its folded form outside brackets. */
 export function splitTopLevel(text, separatorPattern) {
   const parts = [];
   let startIndex = 0;
-  for (const separator of maskBrackets(text).matchAll(separatorPattern)) {
+  for (const separator of maskBrackets(foldText(text)).matchAll(separatorPattern)) {
     parts.push(text.slice(startIndex, separator.index));
     startIndex = separator.index + separator[0].length;
   }

@@ -8,7 +8,7 @@ const IGNORED_WORDS = new Set(
 );
 
 const SPELLINGS = {
-  cacao: 'cocoa kakao cacau caco cocao coca cacoa',
+  cacao: 'cocoa kakao cacau cocao coca cacoa',
   flavor: 'flavour flavoring flavouring arome aroma aromi aromen saborizante aromatizante',
   lecithin: 'lecithine lecitina lecitine lecitin lecithina lezithin',
   soy: 'soya soja soia',
@@ -28,10 +28,10 @@ function toToken(word) {
 
 /** Returns the words of `text` in the singular and one spelling, without prepositions. */
 export function tokenizeIngredientText(text) {
-  const normalizedText = normalizeText(text.replace(/['’‘ʼ`´ºª™]/g, ' '))
-    .replace(/\be[ -](?=\d{3})/g, 'e')
-    // The source of a lecithin often follows in brackets: "lecithin (soy)".
-    .replace(/(lecith?in[ae]?s?) ?[(:]/g, '$1 ');
+  const normalizedText = normalizeText(text.replace(/['’‘ʼ`´ºª™]/g, ' ')).replace(
+    /\be[ -](?=\d{3})/g,
+    'e',
+  );
   const words = normalizedText.match(/\be\d{3,4}|[a-z]+|[,;:.()[\]{}/&•|]|\s[-–]\s/g) ?? [];
   return words.filter((word) => !IGNORED_WORDS.has(word)).map(toToken);
 }

@@ -43,7 +43,7 @@ export const ADDITIVE_ENTRIES = [
     key: 'glyceride',
     name: 'Fat-based emulsifiers',
     explanation: 'Made from fats, they keep chocolate and fillings smooth.',
-    terms: 'diglyceride, monoglyceride, phosphatide, sorbitan, e442, e471, e492',
+    terms: 'glyceride, diglyceride, monoglyceride, phosphatide, sorbitan, e442, e471, e492',
   },
   {
     key: 'artificial flavor',
@@ -80,7 +80,7 @@ export const ADDITIVE_ENTRIES = [
     name: 'Plant fiber',
     explanation: 'Inulin or a similar fiber, which replaces the bulk of sugar.',
     terms: `fiber, fibre, fibra, inulin, inuline, inulina, chicory, chicoree, oligofructose,
-      polydextrose, dextrin, dextrine`,
+      oligosaccharide, polydextrose, dextrin, dextrine`,
   },
   {
     key: 'maltodextrin',

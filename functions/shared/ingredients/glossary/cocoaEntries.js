@@ -69,7 +69,7 @@ export const COCOA_ENTRIES = [
     key: 'chocolate',
     name: 'Chocolate',
     role: 'cocoa',
-    terms: 'chocolate, chocolat, cioccolato, couverture',
+    terms: 'chocolate, chocolat, choco, cioccolato, couverture',
     stems: 'schokolade, kuverture',
   },
   {

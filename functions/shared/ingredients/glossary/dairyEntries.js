@@ -5,8 +5,8 @@ export const DAIRY_ENTRIES = [
     allergen: 'milk',
     explanation: 'Softens the cocoa and makes the bar creamier.',
     terms: `milk, dairy, lait, laitier, laitiere, lacte, latte, latticini, leche, lacteo,
-      lactea, leite, melk, mleko`,
-    stems: 'milch, milk, melk',
+      lactea, leite`,
+    stems: 'milch, milk, melk, mjolk, maelk, mlek, mlec',
   },
   {
     key: 'milk powder',
@@ -18,7 +18,7 @@ export const DAIRY_ENTRIES = [
       lait maigre en poudre, latte in polvere, latte intero in polvere,
       latte scremato in polvere, leche en polvo, leche entera en polvo,
       leche desnatada en polvo, leche descremada en polvo`,
-    stems: 'milchpulver',
+    stems: 'milchpulver, ilchpulver',
   },
   {
     key: 'milk fat',
@@ -28,8 +28,8 @@ export const DAIRY_ENTRIES = [
     explanation: 'Butter without its water. It softens the bar and can stand in for cocoa butter.',
     terms: `milk fat, milkfat, butterfat, butter fat, butter oil, butteroil,
       concentrated butter, ghee, beurre concentre, beurre laitier concentre, beurre patissier,
-      matiere grasse de lait, matiere grasse laitiere, graisse de lait, graisse butyrique,
-      burro anidro, grasso del latte, grasa lactea, grasa de leche, butirica`,
+      matiere grasse de lait, matiere grasse laitiere, graisse de lait, butyrique, burro anidro,
+      grasso del latte, grasa lactea, grasa de leche, butirica`,
     stems: 'butterreinfett, milchfett, butterfett, butterschmalz',
   },
   {
@@ -47,7 +47,7 @@ export const DAIRY_ENTRIES = [
     allergen: 'milk',
     explanation: 'Adds richness and a rounder dairy taste.',
     terms: 'cream, creme, panna, nata, crema',
-    stems: 'sahne, rahm',
+    stems: 'sahne, rahm, cream',
   },
   {
     key: 'whey',

@@ -88,9 +88,9 @@ export const FLAVORING_ENTRIES = [
     key: 'spice',
     name: 'Spices',
     explanation: 'Added for warmth and aroma.',
-    terms: `spice, cardamom, clove, anise, turmeric, saffron, tonka, licorice, liquorice,
-      epice, cardamome, girofle, anis, curcuma, reglisse, spezie, cardamomo, liquirizia,
-      especia`,
+    terms: `spice, allspice, cardamom, clove, anise, turmeric, saffron, tonka, licorice,
+      liquorice, epice, cardamome, girofle, anis, curcuma, reglisse, spezie, cardamomo,
+      liquirizia, especia`,
     stems: 'gewurz, kardamom',
   },
   {

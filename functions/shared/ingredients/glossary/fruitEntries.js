@@ -67,7 +67,7 @@ export const FRUIT_ENTRIES = [
     name: 'Raisins',
     explanation: 'Dried grapes, sweet and chewy.',
     terms: 'raisin, sultana, grape, uvetta, uva, pasa',
-    stems: 'rosine, sultanine, weinbeer',
+    stems: 'rosine, weintraube, sultanine, weinbeer',
   },
   {
     key: 'apple',
@@ -98,6 +98,14 @@ export const FRUIT_ENTRIES = [
     stems: 'mango',
   },
   {
+    key: 'chestnut',
+    name: 'Chestnuts',
+    explanation: 'Sweet and starchy, usually added as a pur\u00e9e.',
+    terms: `chestnut, chataigne, creme de chataigne, marron, creme de marron, castagna,
+      castagne, castana`,
+    stems: 'kastanie',
+  },
+  {
     key: 'fig',
     name: 'Figs',
     explanation: 'A honeyed fruit with crunchy seeds.',
@@ -115,9 +123,9 @@ export const FRUIT_ENTRIES = [
     key: 'fruit',
     name: 'Fruit',
     explanation: 'Adds sweetness and acidity.',
-    terms: `fruit, berry, blackberry, apricot, peach, pear, plum, pomegranate, acai, goji,
-      lucuma, grapefruit, abricot, peche, poire, prune, grenade, pamplemousse, frutta,
-      albicocca, pera, fruta`,
+    terms: `fruit, berry, blackberry, mulberry, citrus, apricot, peach, pear, plum,
+      pomegranate, acai, goji, lucuma, grapefruit, abricot, peche, poire, prune, grenade,
+      pamplemousse, frutta, albicocca, pera, fruta`,
     stems: 'aprikose, birne, pflaume, granatapfel',
   },
 ];

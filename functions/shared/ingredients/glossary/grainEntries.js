@@ -6,7 +6,7 @@ export const GRAIN_ENTRIES = [
     explanation: 'The flour or starch in wafers and biscuit pieces.',
     terms: `wheat, enriched flour, graham, spelt, semolina, durum, kamut, ble, froment,
       epeautre, frumento, grano, farro, trigo, espelta`,
-    stems: 'weizen, dinkel, wheat, tarwe',
+    stems: 'weizen, dinkel, wheat, tarwe, pszen, psenic',
   },
   {
     key: 'barley malt',
@@ -44,8 +44,9 @@ export const GRAIN_ENTRIES = [
     key: 'oat grain',
     name: 'Oats',
     explanation: 'Oats that the maker labels as gluten-free.',
-    terms: `gluten free oat, gluten free oat milk, gluten free rolled oat,
-      gluten free whole grain oat, avoine sans gluten, avena senza glutine, avena sin gluten`,
+    terms: `gluten free oat, glutenfreier hafer, glutenfreie haferflocken,
+      gluten free oat milk, gluten free rolled oat, gluten free whole grain oat,
+      avoine sans gluten, avena senza glutine, avena sin gluten`,
   },
   {
     key: 'buckwheat',
@@ -59,8 +60,8 @@ export const GRAIN_ENTRIES = [
     name: 'Rice',
     explanation: 'Puffed for crunch, or ground as a mild filler.',
     terms: `rice, rice milk, rice malt, riz, lait de riz, riso, latte di riso, arroz,
-      leche de arroz, reis`,
-    stems: 'reismilch, reismehl, reisstarke, reissirup, puffreis, reiscrisp',
+      leche de arroz, reis, puffreis`,
+    stems: 'reismilch, reismehl, reisstarke, reissirup, reiscrisp',
   },
   {
     key: 'quinoa',
@@ -89,7 +90,7 @@ export const GRAIN_ENTRIES = [
     name: 'Biscuit pieces',
     explanation: 'Baked pieces, added for crunch.',
     terms: `biscuit, cookie, wafer, pretzel, speculoos, gaufrette, crepe dentelle, feuilletine,
-      bretzel, biscotto, biscotti, galleta`,
+      bretzel, biscotto, biscotti, galleta, keks`,
     stems: 'keks, waffel',
   },
   {
@@ -104,6 +105,6 @@ export const GRAIN_ENTRIES = [
     allergen: 'soy',
     explanation: 'Comes from soybeans. In chocolate it is usually the source of the lecithin.',
     terms: 'soy, soybean, soymilk, tofu, miso, edamame, tamari',
-    stems: 'sojamilch, soja, soya',
+    stems: 'sojamilch, soja, soya, sojo',
   },
 ];

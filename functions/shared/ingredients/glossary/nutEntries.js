@@ -6,7 +6,7 @@ export const NUT_ENTRIES = [
     explanation: 'A sweet, oily nut. Ground with chocolate it makes gianduja.',
     terms: `hazelnut, hazel nut, hazelnut butter, filbert, gianduja, gianduia, noisette,
       beurre de noisette, nocciola, nocciole, avellana, avela`,
-    stems: 'haselnus, hazelnut, hazelno, noisette',
+    stems: 'haselnus, hazelnut, hazelno, hasselno, noisette',
   },
   {
     key: 'almond',
@@ -15,8 +15,8 @@ export const NUT_ENTRIES = [
     explanation: 'A mild, firm nut, and the base of marzipan.',
     terms: `almond, almond butter, almond milk, marzipan, amande, lait d'amande,
       beurre d'amande, massepain, mandorla, mandorle, latte di mandorla, marzapane, almendra,
-      leche de almendra, mazapan, amendoa`,
-    stems: 'mandelmilch, mandel, almond, marzipan',
+      leche de almendra, mazapan, amendoa, mandle`,
+    stems: 'mandelmilch, mandel, migdal, almond, marzipan',
   },
   {
     key: 'pistachio',
@@ -31,8 +31,8 @@ export const NUT_ENTRIES = [
     name: 'Cashews',
     allergen: 'nuts',
     explanation: 'A soft, buttery nut that some makers use in place of milk.',
-    terms: `cashew, cashew nut, cashew butter, cashew milk, cajou, noix de cajou, anacardi,
-      anacardio, anacardo`,
+    terms: `cashew, cashew nut, cashew butter, cashew milk, cajou, beurre de cajou,
+      beurre de noix de cajou, noix de cajou, anacardi, anacardio, anacardo`,
     stems: 'cashew',
   },
   {
@@ -73,8 +73,8 @@ export const NUT_ENTRIES = [
     explanation: 'Tree nuts, added for crunch and richness.',
     terms: `nut, treenut, nut butter, noix, fruit a coque, fruit sec a coque, noce, noci,
       frutta a guscio, frutta con guscio, frutta secca, nuez, nueces, fruto seco,
-      fruto de cascara, fruto con cascara, pignon, pinoli, pinones, noten`,
-    stems: 'nuss, schalenfrucht, schalenobst',
+      fruto de cascara, fruto con cascara, pignon, pinoli, pinones, noten, noz, nozes`,
+    stems: 'nuss, schalenfrucht, schalenobst, orzech, orech, orisk',
   },
   {
     key: 'peanut',
@@ -84,13 +84,13 @@ export const NUT_ENTRIES = [
     terms: `peanut, peanut butter, groundnut, arachide, arachidi, arachis, cacahuete,
       cacahouete, beurre de cacahuete, beurre d'arachide, burro di arachidi, cacahuate, mani,
       mantequilla de mani, mantequilla de cacahuete, amendoim`,
-    stems: 'erdnussbutter, erdnuss, peanutbutter, peanut, pinda',
+    stems: 'erdnussbutter, erdnuss, peanutbutter, peanut, arachid, pinda, jordno',
   },
   {
     key: 'coconut',
     name: 'Coconut',
     explanation: 'The dried flesh of the coconut, sweet and chewy.',
-    terms: 'coconut, coco, noix de coco, cocco, noce di cocco, nuez de coco',
+    terms: 'coconut, coco, noix de coco, cocco, noce di cocco, nuez de coco, kokos',
     stems: 'kokosnuss, kokos',
   },
   {
@@ -100,7 +100,7 @@ export const NUT_ENTRIES = [
     terms: `coconut milk, coconut cream, coconut butter, lait de coco, lait de noix de coco,
       creme de coco, creme de noix de coco, beurre de coco, latte di cocco, crema di cocco,
       leche de coco`,
-    stems: 'kokosmilch, kokosnussmilch, coconutmilk',
+    stems: 'kokosmilch, kokosnussmilch, kokosbutter, coconutmilk, coconutcream',
   },
   {
     key: 'sesame',

@@ -31,8 +31,8 @@ export const SWEETENER_ENTRIES = [
     role: 'sugar',
     explanation: 'Boiled-down sap of the coconut palm, with a caramel taste. It is still sugar.',
     terms: `coconut sugar, coconut palm sugar, coconut blossom sugar, coconut nectar,
-      palm sugar, sucre de coco, sucre de fleur de coco, sucre de noix de coco,
-      zucchero di cocco, azucar de coco`,
+      palm sugar, sucre de coco, sucre de fleur de coco, fleur de cocotier,
+      sucre de noix de coco, zucchero di cocco, azucar de coco`,
     stems: 'kokosblutenzucker',
   },
   {
@@ -90,7 +90,8 @@ export const SWEETENER_ENTRIES = [
     name: 'Agave syrup',
     role: 'sugar',
     explanation: 'A very sweet syrup from the agave plant, mostly fructose.',
-    terms: "agave syrup, agave nectar, sirop d'agave, sciroppo di agave, sirope de agave",
+    terms: `agave syrup, agave nectar, sirop d'agave, nectar d'agave, sciroppo di agave,
+      sirope de agave`,
     stems: 'agavendicksaft, agavensirup',
   },
   {
