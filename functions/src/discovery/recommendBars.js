@@ -1,0 +1,75 @@
+import { BAR_TYPE_LABELS } from '../../shared/barTypes.js';
+import { getFlavorTag } from '../../shared/flavorTags.js';
+import { sortByScore } from '../../shared/search/barOrder.js';
+import { MAKER_LIMITS, selectVariedBars } from './selectVariedBars.js';
+
+export const RECOMMENDATION_COUNT = 20;
+
+const STARS_PER_SCORE_POINT = 0.02;
+const UNSCORED_BAR_SCORE = 30;
+
+/** Without ratings, a spread of origins and flavors teaches the most about a user's taste. */
+const STARTER_LIMITS = [
+  ...MAKER_LIMITS,
+  { getKey: (bar) => bar.origins[0]?.country ?? null, maxCount: 2 },
+  { getKey: (bar) => bar.flavorTags[0] ?? null, maxCount: 2 },
+];
+
+const REASON_SUBJECTS = {
+  flavor: (label) => label,
+  inclusion: (label) => label,
+  family: (label) => `${label} notes`,
+  country: (label) => `From ${label}`,
+  maker: (label) => `By ${label}`,
+  type: (label) => (label === 'other' ? 'A specialty bar' : `${BAR_TYPE_LABELS[label]} chocolate`),
+  cocoa: (label) => `Around ${label} cocoa`,
+};
+
+/** Of two similar affinities, the more specific one makes the better reason. */
+const REASON_WEIGHTS = {
+  flavor: 2,
+  inclusion: 2,
+  country: 1.5,
+  maker: 2,
+  family: 1,
+  cocoa: 0.7,
+  type: 0.5,
+};
+
+function predictAppeal(bar, tasteModel) {
+  const scoreAppeal = (bar.score ?? UNSCORED_BAR_SCORE) * STARS_PER_SCORE_POINT;
+  return tasteModel.getPreferences(bar).reduce((sum, { affinity }) => sum + affinity, scoreAppeal);
+}
+
+/** Returns `bars` from the most to the least promising for `tasteModel`; ties keep score order. */
+export function rankBars(bars, tasteModel) {
+  return sortByScore(bars)
+    .map((bar) => ({ bar, appeal: predictAppeal(bar, tasteModel) }))
+    .sort((first, second) => second.appeal - first.appeal)
+    .map(({ bar }) => bar);
+}
+
+export function selectRecommendedBars(rankedBars, tasteModel) {
+  const limits = tasteModel.ratedBarCount === 0 ? STARTER_LIMITS : MAKER_LIMITS;
+  return selectVariedBars(rankedBars, RECOMMENDATION_COUNT, limits);
+}
+
+function explainStarter({ flavorTags, origins }) {
+  const flavorText = flavorTags.length > 0 ? getFlavorTag(flavorTags[0]).label.toLowerCase() : null;
+  if (flavorText) return `A way to explore ${flavorText} notes`;
+  return origins.length > 0 ? `A way to explore ${origins[0].country}` : 'Something new to try';
+}
+
+/** Returns the text that tells the user why `bar` is recommended. */
+export function explainRecommendation(bar, tasteModel) {
+  const weigh = ({ kind, affinity }) => affinity * REASON_WEIGHTS[kind];
+  const [preference] = tasteModel
+    .getPreferences(bar)
+    .filter(({ affinity, lovedCount }) => affinity > 0 && lovedCount > 0)
+    .sort((first, second) => weigh(second) - weigh(first));
+  if (!preference) return explainStarter(bar);
+
+  const { kind, label, lovedCount } = preference;
+  const lovedText = lovedCount === 1 ? 'a bar' : `${lovedCount} bars`;
+  return `${REASON_SUBJECTS[kind](label)}, like ${lovedText} you loved`;
+}
