@@ -62,7 +62,7 @@ function isCorrectable(word) {
 /** Returns a map from the indexed words that `word` may misspell to their match quality. */
 function findCorrections(postings, word) {
   const qualities = new Map();
-  const maxDistance = word.length >= MIN_TWO_TYPO_LENGTH ? 2 : 1;
+  const maxDistance = word.length >= MIN_TWO_TYPO_LENGTH && !postings.has(word) ? 2 : 1;
   for (const [match, [, distance]] of postings.fuzzyGet(word, maxDistance)) {
     qualities.set(match, distance > 1 ? MATCH_QUALITIES.twoTypos : MATCH_QUALITIES.typo);
   }

@@ -3,6 +3,7 @@ import { FIELD_WEIGHTS } from './createWordIndex.js';
 import { joinSplitWords, MATCH_QUALITIES, mergeQualities, splitCompound } from './expandWord.js';
 import { isGenericWord } from './genericWords.js';
 import { parseSearchText } from './parseSearchText.js';
+import { removeSmallPrint } from './removeSmallPrint.js';
 
 const MIN_SELECTING_LENGTH = 3;
 const MIN_CORRECTED_LENGTH = 5;
@@ -12,6 +13,8 @@ const FULL_WEIGHT_LENGTH = 6;
 const GENERIC_WORD_WEIGHT = 0.1;
 const ORIGIN_WEIGHT = 0.3;
 const PERCENT_FACTOR = 1.25;
+/** A wrapper names its maker several times; a word that matches a maker by chance appears once. */
+const REPEATED_MAKER_FACTOR = 2;
 const MAKER_AND_NAME_WEIGHT = 2;
 const MIN_RELEVANCE = 0.4;
 /** Candidates far below the best one are omitted. */
@@ -24,6 +27,21 @@ function findIndexedWords(postings, word) {
   if (parts.length > 0) return parts.map((part) => [part, MATCH_QUALITIES.exact]);
   if (word.length < MIN_CORRECTED_LENGTH) return [];
   return [...postings.fuzzyGet(word, 1).keys()].map((match) => [match, MATCH_QUALITIES.typo]);
+}
+
+function readWrapperText(postings, wrapperText) {
+  const { words, percents } = parseSearchText(removeSmallPrint(wrapperText));
+  const distinctWords = [...new Set([...words, ...joinSplitWords(postings, words)])];
+  const matchesByWord = new Map(
+    distinctWords.map((word) => [word, findIndexedWords(postings, word)]),
+  );
+  const occurrences = words.flatMap((word) => matchesByWord.get(word)).map(([match]) => match);
+  const isRepeated = (word, index) => !isGenericWord(word) && occurrences.indexOf(word) < index;
+  return {
+    qualities: mergeQualities(matchesByWord.values()),
+    repeatedWords: new Set(occurrences.filter(isRepeated)),
+    percents: new Set(percents),
+  };
 }
 
 function findCandidates(postings, words) {
@@ -62,12 +80,14 @@ function measureEvidence(words, { qualities, weighWord }) {
     matchedWeight += weighWord(word) * (qualities.get(word) ?? 0);
     totalWeight += weighWord(word);
   }
-  return matchedWeight && (matchedWeight * matchedWeight) / totalWeight;
+  return matchedWeight && matchedWeight * (matchedWeight / totalWeight) ** 2;
 }
 
 function measureRelevance({ bar, makerWords, nameWords, titleWords }, reading) {
   const omitMakerWords = (words) => words.filter((word) => !makerWords.includes(word));
-  const maker = measureEvidence(makerWords, reading);
+  const isMakerRepeated = makerWords.some((word) => reading.repeatedWords.has(word));
+  const maker =
+    measureEvidence(makerWords, reading) * (isMakerRepeated ? REPEATED_MAKER_FACTOR : 1);
   const name = Math.max(
     measureEvidence(omitMakerWords(titleWords), reading),
     measureEvidence(omitMakerWords(nameWords), reading),
@@ -84,12 +104,12 @@ function measureRelevance({ bar, makerWords, nameWords, titleWords }, reading) {
  */
 export function matchWrapperText(index, wrapperText) {
   const { postings } = index;
-  const { words, percents } = parseSearchText(wrapperText);
-  const distinctWords = [...new Set([...words, ...joinSplitWords(postings, words)])];
-  const qualities = mergeQualities(distinctWords.map((word) => findIndexedWords(postings, word)));
-  const reading = { qualities, percents: new Set(percents), weighWord: createWordWeigher(index) };
+  const reading = {
+    ...readWrapperText(postings, wrapperText),
+    weighWord: createWordWeigher(index),
+  };
 
-  const matches = [...findCandidates(postings, qualities.keys())].map((document) => ({
+  const matches = [...findCandidates(postings, reading.qualities.keys())].map((document) => ({
     bar: document.bar,
     relevance: measureRelevance(document, reading),
   }));
