@@ -15,11 +15,11 @@ function createOptionalSchema(schema) {
   return z.preprocess((value) => (isBlank(value) ? null : value), schema.nullable()).default(null);
 }
 
-const nameSchema = createTextSchema(MAX_NAME_LENGTH)
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH)
   .refine((name) => splitWords(name).length > 0, { error: 'must contain a letter or a digit' })
   .transform((name) => name.trim().replace(/\s+/g, ' '));
 
-const barcodeSchema = createTextSchema(MAX_BARCODE_LENGTH)
+export const barcodeSchema = createTextSchema(MAX_BARCODE_LENGTH)
   .refine((text) => parseBarcode(text).status !== 'invalid', { error: 'must be a valid GTIN' })
   .refine((text) => parseBarcode(text).status !== 'storeCode', {
     error: 'must not be an in-store code',
