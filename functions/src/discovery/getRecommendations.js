@@ -1,4 +1,5 @@
 import { toBarSummary } from '../../shared/barSummary.js';
+import { getRecordCollection } from '../journal/journalRepository.js';
 import { buildTasteModel } from './buildTasteModel.js';
 import {
   RECOMMENDATION_COUNT,
@@ -12,13 +13,9 @@ export const MAX_MODEL_TASTING_COUNT = 200;
 const MAX_FILTER_VALUE_COUNT = 30;
 const PARALLEL_QUERY_COUNT = 4;
 
-function getTastingCollection(firestore, userId) {
-  return firestore.collection('users').doc(userId).collection('tastings');
-}
-
 /** A tombstone has neither `createdAt` nor `barId`, so no query in this file returns one. */
 async function readLatestTastings(firestore, userId) {
-  const snapshot = await getTastingCollection(firestore, userId)
+  const snapshot = await getRecordCollection(firestore, userId, 'tastings')
     .orderBy('createdAt', 'desc')
     .limit(MAX_MODEL_TASTING_COUNT)
     .select('barId', 'rating', 'flavorTags')
@@ -28,7 +25,7 @@ async function readLatestTastings(firestore, userId) {
 
 async function removeTastedBars(firestore, userId, bars) {
   const barIds = bars.map((bar) => bar.id);
-  const snapshot = await getTastingCollection(firestore, userId)
+  const snapshot = await getRecordCollection(firestore, userId, 'tastings')
     .where('barId', 'in', barIds)
     .select('barId')
     .get();

@@ -5,7 +5,7 @@ import { MAKER_LIMITS, selectVariedBars } from './selectVariedBars.js';
 
 export const RECOMMENDATION_COUNT = 20;
 
-const STARS_PER_SCORE_POINT = 0.02;
+const STARS_PER_SCORE_POINT = 0.015;
 const UNSCORED_BAR_SCORE = 30;
 
 /** Without ratings, a spread of origins and flavors teaches the most about a user's taste. */
@@ -54,10 +54,12 @@ export function selectRecommendedBars(rankedBars, tasteModel) {
   return selectVariedBars(rankedBars, RECOMMENDATION_COUNT, limits);
 }
 
-function explainStarter({ flavorTags, origins }) {
-  const flavorText = flavorTags.length > 0 ? getFlavorTag(flavorTags[0]).label.toLowerCase() : null;
-  if (flavorText) return `A way to explore ${flavorText} notes`;
-  return origins.length > 0 ? `A way to explore ${origins[0].country}` : 'Something new to try';
+function explainByScore({ score, flavorTags, origins }) {
+  if (score === null) return 'Something new to try';
+  if (flavorTags.length > 0) {
+    return `Scored ${score}, with ${getFlavorTag(flavorTags[0]).label.toLowerCase()} notes`;
+  }
+  return origins.length > 0 ? `Scored ${score}, from ${origins[0].country}` : `Scored ${score}`;
 }
 
 /** Returns the text that tells the user why `bar` is recommended. */
@@ -67,7 +69,7 @@ export function explainRecommendation(bar, tasteModel) {
     .getPreferences(bar)
     .filter(({ affinity, lovedCount }) => affinity > 0 && lovedCount > 0)
     .sort((first, second) => weigh(second) - weigh(first));
-  if (!preference) return explainStarter(bar);
+  if (!preference) return explainByScore(bar);
 
   const { kind, label, lovedCount } = preference;
   const lovedText = lovedCount === 1 ? 'a bar' : `${lovedCount} bars`;
