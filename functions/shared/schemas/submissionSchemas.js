@@ -25,13 +25,17 @@ export const barcodeSchema = createTextSchema(MAX_BARCODE_LENGTH)
     error: 'must not be an in-store code',
   });
 
-const originIdsSchema = z
-  .array(idSchema, { error: 'must be an array' })
-  .max(MAX_SUBMITTED_ORIGIN_COUNT, {
-    error: `must have at most ${MAX_SUBMITTED_ORIGIN_COUNT} items`,
-  })
-  .nullish()
-  .transform((originIds) => [...new Set(originIds)]);
+function createOriginListSchema(itemSchema) {
+  const error = `must have at most ${MAX_SUBMITTED_ORIGIN_COUNT} items`;
+  return z
+    .array(itemSchema, { error: 'must be an array' })
+    .max(MAX_SUBMITTED_ORIGIN_COUNT, { error })
+    .nullish()
+    .transform((items) => items ?? []);
+}
+
+/** The form offers the bundled origin list, so it needs no connection and knows no ids. */
+const originSchema = z.object({ country: nameSchema, region: createOptionalSchema(nameSchema) });
 
 /** The label's text, or a list as in `bar.ingredients`; parses to text. */
 const ingredientsSchema = z.preprocess(
@@ -49,7 +53,8 @@ export const barFieldsSchema = z.object({
   makerId: createOptionalSchema(idSchema),
   makerName: createOptionalSchema(nameSchema),
   cocoaPercent: createOptionalSchema(createIntegerSchema(0, 100)),
-  originIds: originIdsSchema,
+  originIds: createOriginListSchema(idSchema),
+  origins: createOriginListSchema(originSchema),
   ingredients: ingredientsSchema.default(null),
   photoUrl: createOptionalSchema(photoUrlSchema),
 });

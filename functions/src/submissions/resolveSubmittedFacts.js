@@ -1,4 +1,7 @@
 import { splitIngredientText } from '../../shared/ingredients/splitIngredientText.js';
+import { ORIGIN_REGIONS_BY_COUNTRY } from '../../shared/origins.js';
+import { collectOrigins } from '../catalog/catalogDirectories.js';
+import { createOrigin } from '../catalog/catalogIds.js';
 import { resolveMaker } from '../catalog/makerRepository.js';
 import { createFieldError } from '../http/ApiError.js';
 
@@ -9,21 +12,40 @@ async function resolveMakerFacts(firestore, { makerId, makerName }) {
   return {};
 }
 
-async function resolveOrigins(catalogIndex, originIds) {
-  if (originIds.length === 0) return [];
+function listCuratedOrigins() {
+  return Object.entries(ORIGIN_REGIONS_BY_COUNTRY).flatMap(([country, regions]) =>
+    [null, ...regions].map((region) => createOrigin(country, region)),
+  );
+}
+
+/** An origin is known if it is in the curated list or on a listed bar. */
+async function resolveOrigins(catalogIndex, { originIds, origins }) {
+  if (originIds.length === 0 && origins.length === 0) return [];
   const { bars } = await catalogIndex.getCatalog();
-  return originIds.map((originId) => {
-    const bar = bars.find((candidate) => candidate.originIds.includes(originId));
-    if (!bar) throw createFieldError('originIds', `must be ids of origins, received ${originId}`);
-    return bar.origins.find((origin) => origin.id === originId);
-  });
+  const knownOrigins = [...listCuratedOrigins(), ...collectOrigins(bars)];
+
+  function findOrigin(field, id, value) {
+    const origin = knownOrigins.find((candidate) => candidate.id === id);
+    if (!origin) {
+      throw createFieldError(field, `must hold known origins, received ${JSON.stringify(value)}`);
+    }
+    return [id, { id, country: origin.country, region: origin.region }];
+  }
+
+  const originsById = new Map([
+    ...originIds.map((id) => findOrigin('originIds', id, id)),
+    ...origins.map((origin) =>
+      findOrigin('origins', createOrigin(origin.country, origin.region).id, origin),
+    ),
+  ]);
+  return [...originsById.values()];
 }
 
 /** Returns the bar facts for the parsed fields of the Add bar form. */
 export async function resolveSubmittedFacts({ firestore, catalogIndex }, input) {
   const [makerFacts, origins] = await Promise.all([
     resolveMakerFacts(firestore, input),
-    resolveOrigins(catalogIndex, input.originIds),
+    resolveOrigins(catalogIndex, input),
   ]);
   return {
     name: input.name,

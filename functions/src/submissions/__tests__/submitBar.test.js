@@ -9,6 +9,7 @@ import { startApiServer } from '../../../../dev/testing/startApiServer.js';
 import { storeTestBar } from '../../../../dev/testing/storeTestBar.js';
 import { MAX_DAILY_SUBMISSION_COUNT } from '../../../shared/limits.js';
 import { getBarReference } from '../../catalog/barRepository.js';
+import { createOrigin } from '../../catalog/catalogIds.js';
 import { deleteUserSubmissions } from '../deleteUserSubmissions.js';
 import { getSubmissionReference } from '../submissionRepository.js';
 
@@ -88,6 +89,15 @@ describe('submitBar with a new bar', () => {
     expect(await submit(createRequest({ makerName }))).toMatchObject(expected);
   });
 
+  it('stores an origin once when it is given by id and by name', async () => {
+    const origin = createOrigin('Madagascar');
+    const origins = [{ country: 'madagascar' }, { country: 'Fiji', region: 'Vanua Levu' }];
+
+    const submission = await submit(createRequest({ originIds: [origin.id], origins }));
+
+    expect(submission.origins).toEqual([origin, createOrigin('Fiji', 'Vanua Levu')]);
+  });
+
   it.each([
     ['name', undefined],
     ['name', ' ?! '],
@@ -99,6 +109,7 @@ describe('submitBar with a new bar', () => {
     ['barcode', '2012345001992'],
     ['makerId', sambirano.id],
     ['originIds', [sambirano.id]],
+    ['origins', [{ country: 'Atlantis' }]],
     ['ingredients', 'a'.repeat(5001)],
     ['submissionId', '../bars/1'],
   ])('refuses an invalid %s (case %#) and stores nothing', async (field, value) => {
