@@ -77,6 +77,10 @@ export default defineConfig([
     },
   },
   {
+    files: ['console/**/*.{js,jsx}', 'dev/console/**/*.{js,jsx}'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
     ignores: TEST_FILES,
     rules: { 'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }] },
   },

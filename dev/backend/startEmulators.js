@@ -9,7 +9,7 @@ import { getPorts, getPublicHost, LOOPBACK_HOST, PROJECT_ID } from './addresses.
 import { REPOSITORY_ROOT } from './repositoryRoot.js';
 
 const READY_MESSAGE = 'All emulators ready';
-const FUNCTION_LOG_PATTERN = /^>\s+(?!.*"severity":"(DEBUG|INFO)")|^⬢/;
+const FUNCTION_LOG_PATTERN = /^>\s+(?!.*"severity":"(DEBUG|INFO)")|^⬢|follow this link/;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 function createEmulatorConfig() {

@@ -25,12 +25,14 @@ async function verifyToken(auth, authorization, checksRevocation) {
     return await auth.verifyIdToken(idToken, checksRevocation);
   } catch (error) {
     if (!REJECTED_TOKEN_CODES.includes(error.code)) throw error;
-    throw new ApiError('unauthenticated', `The ID token was rejected with ${error.code}`);
+    throw new ApiError('unauthenticated', `The ID token was rejected with ${error.code}`, {
+      reason: error.code,
+    });
   }
 }
 
 /** The platform appends the peer address; earlier X-Forwarded-For entries come from the client. */
-function getIpAddress(request) {
+export function getIpAddress(request) {
   return request.get('X-Forwarded-For')?.split(',').at(-1).trim() ?? null;
 }
 
