@@ -49,7 +49,7 @@ const IMPORT_ZONES = [
 ];
 
 export default defineConfig([
-  globalIgnores(['**/.expo', 'android', 'ios', 'dist', 'functions/console-build']),
+  globalIgnores(['**/.expo', 'android', 'ios', '**/dist', 'functions/console-build']),
   expoConfig,
   prettierConfig,
   {

@@ -1,0 +1,28 @@
+/** Returns the dev menu's settings. The first option of each is the initial one. */
+export function listDevSettings(device) {
+  return [
+    {
+      title: 'Network',
+      options: { Online: true, Offline: false },
+      apply: device.network.setOnline,
+    },
+    {
+      title: 'API',
+      options: {
+        Working: null,
+        'No answer': 'noAnswer',
+        'Lost response': 'lostResponse',
+        'Bad gateway': 'badGateway',
+      },
+      apply: (fault) => device.httpFaults.setFault(fault),
+    },
+    {
+      title: 'Fake camera permission',
+      options: { Granted: true, Denied: false },
+      apply(isPermissionGranted) {
+        Object.assign(device.camera, { isPermissionGranted });
+        device.lifecycle.returnToForeground?.();
+      },
+    },
+  ];
+}

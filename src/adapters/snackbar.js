@@ -1,0 +1,25 @@
+import { AccessibilityInfo, Platform } from 'react-native';
+import { Snackbar } from 'react-native-snackbar';
+
+import { DARK_THEME } from '../theme.js';
+
+const MAX_LINE_COUNT = 4;
+const TAB_BAR_CLEARANCE = 72;
+
+/** `show({ text, action?: { text, onPress } })` confirms an action. Errors belong inline. */
+export const snackbar = {
+  show({ text, action }) {
+    const { colors } = DARK_THEME;
+    Snackbar.show({
+      text,
+      duration: Snackbar.LENGTH_LONG,
+      numberOfLines: MAX_LINE_COUNT,
+      marginBottom: TAB_BAR_CLEARANCE,
+      backgroundColor: colors.surfaceVariant,
+      textColor: colors.onSurface,
+      ...(action && { action: { ...action, textColor: colors.primary } }),
+    });
+    // The native iOS view makes no announcement of its own.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+  },
+};

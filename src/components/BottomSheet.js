@@ -1,0 +1,68 @@
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER, RADIUS, SPACING } from '../theme.js';
+import { AppText } from './AppText.js';
+import { IconAction } from './IconAction.js';
+
+/**
+ * A sheet that is open while it is rendered. It is a native modal, so it also covers modal screens.
+ * It fits its `children`, which must scroll if they can overflow; `isTall` fills the screen.
+ */
+export function BottomSheet({ title, isTall, onClose, children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { backgroundColor: colors.backdrop }]}
+      >
+        <Pressable
+          aria-hidden
+          onPress={onClose}
+          style={[{ minHeight: insets.top + SPACING.xxl }, !isTall && styles.filled]}
+        />
+        <View
+          style={[
+            styles.sheet,
+            isTall && styles.filled,
+            {
+              backgroundColor: colors.background,
+              paddingBottom: Math.max(insets.bottom, SPACING.lg),
+            },
+          ]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="titleLarge" style={styles.filled}>
+              {title}
+            </AppText>
+            <IconAction icon="close" label={`Close ${title}`} onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  filled: { flex: 1 },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: GUTTER.detail,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+});

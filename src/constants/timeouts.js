@@ -1,0 +1,3 @@
+export const REQUEST_TIMEOUT_MS = 8000;
+export const UPLOAD_TIMEOUT_MS = 60_000;
+export const SLOW_REQUEST_NOTICE_MS = 3000;

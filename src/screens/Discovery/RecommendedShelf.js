@@ -1,0 +1,3 @@
+export function RecommendedShelf() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BarActions() {
+  return null;
+}

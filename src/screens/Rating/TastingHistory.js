@@ -1,0 +1,3 @@
+export function TastingHistory() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SubmissionList() {
+  return null;
+}

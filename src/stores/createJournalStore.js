@@ -1,0 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
+export async function createJournalStore() {
+  return createStore(() => ({}));
+}
