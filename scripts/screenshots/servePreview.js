@@ -11,15 +11,18 @@ import { REPOSITORY_ROOT } from '../../dev/backend/repositoryRoot.js';
 
 /** Builds the browser preview, serves it on a free port and returns its URL. */
 export async function servePreview(onExit) {
-  const buildDirectory = path.join(REPOSITORY_ROOT, 'dev', 'dist');
+  const devDirectory = path.join(REPOSITORY_ROOT, 'dev');
   console.log('Building the browser preview...');
-  await execa('expo', ['export', 'dev', '--platform', 'web', '--no-minify', '--max-workers', '2'], {
-    cwd: REPOSITORY_ROOT,
+  await execa('expo', ['export', '--platform', 'web', '--no-minify', '--max-workers', '2'], {
+    cwd: devDirectory,
     env: getExpoEnvironment(),
     preferLocal: true,
   });
 
-  const server = createServer(sirv(buildDirectory, { single: true })).listen(0, LOOPBACK_HOST);
+  const server = createServer(sirv(path.join(devDirectory, 'dist'), { single: true })).listen(
+    0,
+    LOOPBACK_HOST,
+  );
   await once(server, 'listening');
   onExit(() => server.close());
   return `http://${LOOPBACK_HOST}:${server.address().port}`;
