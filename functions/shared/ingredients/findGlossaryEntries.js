@@ -5,6 +5,7 @@ import { tokenizeIngredientText } from './tokenizeIngredientText.js';
 /** Tokens, hence "san" for "sans". */
 const NEGATING_PREFIXES = new Set('no non without san ni senza sin ohne zonder uden'.split(' '));
 const NEGATING_SUFFIX_PATTERN = /^free$|frei(e[mnr]?)?$/;
+const WORDS_QUALIFIED_BY_FREE = ['range', 'flowing'];
 
 function matchPhrase(tokens, startIndex, phraseTrie) {
   let match = null;
@@ -24,10 +25,9 @@ function matchStems(tokens, index, { stemPattern, entriesByStem }) {
 }
 
 function isNegated(tokens, startIndex, endIndex) {
-  const nextToken = tokens[endIndex];
-  return (
-    NEGATING_PREFIXES.has(tokens[startIndex - 1]) || nextToken === 'free' || nextToken === 'frei'
-  );
+  if (NEGATING_PREFIXES.has(tokens[startIndex - 1])) return true;
+  const isFollowedByFree = ['free', 'frei'].includes(tokens[endIndex]);
+  return isFollowedByFree && !WORDS_QUALIFIED_BY_FREE.includes(tokens[endIndex + 1]);
 }
 
 /**

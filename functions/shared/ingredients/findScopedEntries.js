@@ -19,9 +19,6 @@ const DELIMITER_PATTERN = new RegExp(
   'g',
 );
 
-/** Without its brackets, "lecithin (soy)" matches the entry for soy lecithin. */
-const LECITHIN_SOURCE_PATTERN = /(l[eé]cith?in[ae]?s?) ?[([]([a-z]+)[)\]]/gi;
-
 /** Forms in which an ingredient list names things, but a list of traces does not. */
 const RECIPE_KEYS = ['milk powder', 'milk fat', 'emulsifier', 'vanilla', 'salt'];
 
@@ -31,6 +28,17 @@ function resumesIngredientList(entry, { scope, itemCount }) {
   const isRecipeEntry =
     entry.role === 'sugar' || (itemCount > 0 && RECIPE_KEYS.includes(entry.key));
   return scope === 'trace' && isRecipeEntry;
+}
+
+/** Rewrites forms in which a word takes its meaning from a neighbouring phrase. */
+function expandShorthand(text) {
+  return text
+    .replace(/(l[eé]cith?in[ae]?s?) ?[([]([a-z]+)[)\]]/gi, '$1 $2')
+    .replace(
+      /((?:cocoa|cacao)[\d .%]*\((?:mass|paste|beans?|liquor),? (?:and )?)butter/gi,
+      '$1cocoa butter',
+    )
+    .replace(/beurre( et (?:p[âa]te|poudre|masse) de cacao)/gi, 'beurre de cacao$1');
 }
 
 /** A frame is the state of one bracket level. `itemCount` counts the commas in its scope. */
@@ -59,7 +67,7 @@ function applyDelimiter([frame, ...outerFrames], delimiter) {
  * or absent. A statement ends with its sentence or bracket; in doubt an entry counts as present.
  */
 export function findScopedEntries(labelText) {
-  const text = labelText.replace(LECITHIN_SOURCE_PATTERN, '$1 $2');
+  const text = expandShorthand(labelText);
   const scopedEntries = [];
   let frames = [createFrame('present')];
   let startIndex = 0;

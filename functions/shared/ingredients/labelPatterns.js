@@ -15,8 +15,8 @@ function createPattern(alternatives) {
 
 /** Starts a statement about possible traces. */
 export const TRACE_PATTERN = createPattern([
-  '(?:may|might|can) (?:also )?(?:cont|be present|include)',
-  '(?:contains? |contient (?:des )?|contiene |enthalt )?(?:traces?|tracce|trazas?|spuren|sporen)\\b',
+  '(?:may|might|can) (?:also )?(?:cont|be present|include)(?![a-z]* (?:[a-z]+ ){0,3}(?:shells?|pits?|stones?)\\b[^.]*,)',
+  '(?:contains? |contient (?:des )?|contiene |enthalt )?(?:traces?|tracce|trazas?|spuren|sporen)\\b(?! mineral| element)',
   'peu(?:t|vent) (?:aussi |egalement |eventuellement )?cont',
   'presence (?:possible|eventuelle|fortuite)',
   '(?:puo|possono|potrebbe|puede|pueden|pode).? (?:anche )?conte',
@@ -24,7 +24,7 @@ export const TRACE_PATTERN = createPattern([
   'moze zawierac|muze obsahovat',
   '(?:made|manufactured|produced|processed|packed|packaged|prepared|crafted) (?:in|on|with|using) [^,.;]{0,30}(?:facility|factory|plant|equipment|line|kitchen|environment)',
   'shared (?:equipment|facility|line)',
-  '(?:fabrique|elabore|produit|prepare|conditionne)e?s? dans',
+  '(?:fabrique|elabore|produit|prepare|conditionne)e?s? dans (?:une?|des|nos|notre) ',
   '(?:prodotto|confezionato) in (?:uno )?(?:stabilimento|laboratorio)',
   '(?:elaborado|fabricado|procesado) en (?:una? )?(?:equipo|linea|planta|instalaci)',
   'hergestellt in einem',
@@ -38,7 +38,9 @@ export const CONTAINS_PATTERN = createPattern([
   'for allergens',
 ]);
 
-/** Starts a claim of absence that covers a whole list: "free from milk, soy and nuts". */
+const FREE_WORD = '(?:dairy|milk|lactose|soya?|nut|peanut|gluten|wheat|egg)-?';
+
+/** Starts a claim that covers a whole list: "free from milk and soy", "dairy and soy free". */
 export const ABSENCE_PATTERN = createPattern([
   'free (?:from|of)\\b',
   '(?:does not|do not) contain',
@@ -46,6 +48,7 @@ export const ABSENCE_PATTERN = createPattern([
   'ne contient (?:pas|ni)',
   'non contiene',
   'no contiene',
+  `(?<=^|\\. )${FREE_WORD}(?=(?:, ${FREE_WORD})*,? (?:and|&) ${FREE_WORD} ?free)`,
   'frei von',
   'enthalt kein',
 ]);

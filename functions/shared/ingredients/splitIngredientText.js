@@ -31,6 +31,8 @@ const ACRONYM_PATTERN = /^(?:PGPR|TBHQ|BH[AT]|E ?\d+[A-Z]?)$/;
 
 /** Removes emphasis and footnote marks. A mark at the start of a line ends the sentence. */
 function removeMarkup(text) {
+  // Line breaks separate ingredients only in a list without commas; elsewhere they wrap lines.
+  const lineSeparator = /,(?!\d)|;/.test(text) ? ' ' : ', ';
   return text
     .normalize('NFC')
     .replace(/&lt;/g, '<')
@@ -38,6 +40,7 @@ function removeMarkup(text) {
     .replace(/&amp;/g, '&')
     .replace(/([^,\s]) *\r?\n *[*°º¹²³†‡]/g, '$1. ')
     .replace(/&quot;|[_*°º¹²³†‡®™"]/g, '')
+    .replace(/\n/g, lineSeparator)
     .replace(/\s+/g, ' ')
     .replace(/\( ?\)/g, '')
     .trim();

@@ -12,6 +12,8 @@ describe('splitIngredientText', () => {
 
   it.each([
     ['semicolons and capitals', 'SUGAR; SKIM MILK; PGPR', ['Sugar', 'Skim milk', 'PGPR']],
+    ['one ingredient a line', 'Cocoa\r\nButter\n', ['Cocoa', 'Butter']],
+    ['a wrapped line', 'Sugar, cocoa\nbutter', ['Sugar', 'Cocoa butter']],
     ['dashes', 'Pâte de cacao - sucre - arôme', ['Pâte de cacao', 'Sucre', 'Arôme']],
     [
       'a period as separator',

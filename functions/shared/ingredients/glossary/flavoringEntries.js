@@ -23,8 +23,9 @@ export const FLAVORING_ENTRIES = [
   {
     key: 'nougat',
     name: 'Nougat',
+    allergen: 'nuts',
     explanation:
-      'A chewy sugar confection or, in German-speaking countries, a soft hazelnut paste.',
+      'A chewy confection with nuts or, in German-speaking countries, a soft hazelnut paste.',
     terms: 'nougat, nougatine, croccante',
     stems: 'nougat, nugat, krokant',
   },

@@ -4,8 +4,8 @@ export const GRAIN_ENTRIES = [
     name: 'Wheat',
     allergen: 'gluten',
     explanation: 'The flour or starch in wafers and biscuit pieces.',
-    terms: `wheat, enriched flour, graham, spelt, semolina, durum, kamut, ble, froment,
-      epeautre, frumento, grano, farro, trigo, espelta`,
+    terms: `wheat, enriched flour, graham, spelt, semolina, couscous, bulgur, durum, kamut,
+      ble, froment, epeautre, frumento, grano, farro, trigo, espelta`,
     stems: 'weizen, dinkel, wheat, tarwe, pszen, psenic',
   },
   {
@@ -13,7 +13,7 @@ export const GRAIN_ENTRIES = [
     name: 'Barley malt',
     allergen: 'gluten',
     explanation: 'Sprouted, dried grain with a sweet, biscuity taste.',
-    terms: 'barley, malt, malted, malte, orge, orzo, malto, cebada, malta',
+    terms: 'barley, beer, malt, malted, malte, orge, orzo, malto, cebada, malta',
     stems: 'gerste, malz, barley',
   },
   {

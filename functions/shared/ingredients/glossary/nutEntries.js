@@ -97,9 +97,9 @@ export const NUT_ENTRIES = [
     key: 'coconut milk',
     name: 'Coconut milk',
     explanation: 'Pressed from coconut flesh, for creaminess without dairy.',
-    terms: `coconut milk, coconut cream, coconut butter, lait de coco, lait de noix de coco,
-      creme de coco, creme de noix de coco, beurre de coco, latte di cocco, crema di cocco,
-      leche de coco`,
+    terms: `coconut milk, coconut cream, cream of coconut, coconut butter, lait de coco,
+      lait de noix de coco, creme de coco, creme de noix de coco, beurre de coco,
+      latte di cocco, crema di cocco, leche de coco`,
     stems: 'kokosmilch, kokosnussmilch, kokosbutter, coconutmilk, coconutcream',
   },
   {
