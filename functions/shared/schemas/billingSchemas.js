@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../limits.js';
 import { createTextSchema } from './fieldSchemas.js';
 
-export const MAX_RECEIPT_COUNT = 10;
+const MAX_RECEIPT_COUNT = 10;
 
 const STORES = ['appStore', 'play'];
 /** An App Store transaction has about 5,000 characters, most of them its certificate chain. */
