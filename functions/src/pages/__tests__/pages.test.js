@@ -83,7 +83,9 @@ describe('the account deletion page', () => {
 
   it('sends a code that cannot be used to sign in', async () => {
     const email = createRandomEmail();
-    const [, challengeId] = /name="challengeId" value="([^"]+)"/.exec((await requestCode(email)).html);
+    const [, challengeId] = /name="challengeId" value="([^"]+)"/.exec(
+      (await requestCode(email)).html,
+    );
     const attempt = { email, challengeId, code: await fetchLatestCode({ email }) };
     const { body } = await createApiCaller().send('verifySignInCode', attempt);
     expect(body.error.reason).toBe('code_incorrect');
