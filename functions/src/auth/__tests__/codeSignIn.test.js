@@ -16,6 +16,8 @@ import { MINUTE_MS, SECOND_MS } from '../../../shared/durations.js';
 
 const START_TIME = new Date('2030-01-01T12:00:00Z');
 
+jest.mock('firebase-functions/logger');
+
 let server;
 let guest;
 
@@ -211,7 +213,6 @@ describe('requestSignInCode', () => {
 
 describe('while the SMTP server is down', () => {
   function failMailDelivery() {
-    jest.spyOn(process.stderr, 'write').mockReturnValue(true);
     return jest.spyOn(server.services.mailer, 'sendMail').mockRejectedValue(new Error('refused'));
   }
 

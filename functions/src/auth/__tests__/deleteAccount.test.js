@@ -8,6 +8,8 @@ import { grantPremium } from '../../../../dev/testing/grantPremium.js';
 import { HOUR_MS } from '../../../shared/durations.js';
 import { runMaintenance } from '../../runMaintenance.js';
 
+jest.mock('firebase-functions/logger');
+
 let server;
 
 beforeEach(async () => {
@@ -23,7 +25,6 @@ function readUserDocuments({ userId, email }) {
 }
 
 async function sendFailingDeletion(user) {
-  jest.spyOn(process.stderr, 'write').mockReturnValue(true);
   expect((await user.send('deleteAccount')).status).toBe(500);
 }
 
