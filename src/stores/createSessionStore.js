@@ -1,25 +1,97 @@
-import { onIdTokenChanged } from 'firebase/auth';
+import { onIdTokenChanged, reload, updateCurrentUser } from 'firebase/auth';
+import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
+
+import { readStoredUser, toSessionUser, writeStoredUser } from '../data/storedUser.js';
+import { finishUnconfirmedDeletion } from './accountDeletion.js';
+import { subscribeToValue } from './subscribeToValue.js';
 
 export const selectUserId = (state) => state.user?.id ?? null;
 
-export async function createSessionStore({ services, onStop }) {
-  const { auth } = services;
+/**
+ * Holds `user` (null for a guest), `hasSessionEnded` (Firebase, not the user, signed them out) and
+ * `pendingAction`, which a guest started and the sign-in prompt resumes.
+ */
+export async function createSessionStore({ services, api, stores, getAccountStorage, onStop }) {
+  const { auth, secureStorage } = services;
+  let firebaseUser = null;
+  let pendingTransitionCount = 0;
+
+  function adoptUser(nextFirebaseUser, { hasSessionEnded = false } = {}) {
+    firebaseUser = nextFirebaseUser;
+    const user = firebaseUser && toSessionUser(firebaseUser);
+    if (shallow(user, store.getState().user)) return;
+    store.setState({ user, hasSessionEnded });
+    writeStoredUser(secureStorage, user).catch(console.warn);
+  }
+
+  function handleAuthChange() {
+    const { currentUser } = auth;
+    const userId = selectUserId(store.getState());
+    if (currentUser) {
+      if (currentUser.uid === userId || pendingTransitionCount === 0) adoptUser(currentUser);
+    } else if (userId) {
+      adoptUser(null, { hasSessionEnded: true });
+      finishUnconfirmedDeletion(getAccountStorage(userId)).catch(console.warn);
+    }
+  }
+
+  /** During a sign-in or sign-out, only that `operation` decides which user the app adopts. */
+  async function runTransition(operation) {
+    pendingTransitionCount += 1;
+    try {
+      return await operation();
+    } finally {
+      pendingTransitionCount -= 1;
+    }
+  }
+
+  /** Runs a Firebase sign-in call. It cannot be aborted, so a success after `signal` is undone. */
+  function signIn(requestCredential, signal) {
+    return runTransition(async () => {
+      const { user } = await requestCredential();
+      if (signal.aborted) {
+        await updateCurrentUser(auth, firebaseUser);
+        return;
+      }
+      adoptUser(user);
+      // This creates the user document. Profile repeats the call, which makes up for a failure.
+      api.call('getAccount', {}, { userId: user.uid }).catch(console.warn);
+    });
+  }
+
+  /** The account's data stays on the device, so unsynced writes are sent at its next sign-in. */
+  function signOut() {
+    adoptUser(null);
+    return runTransition(() => auth.signOut());
+  }
+
+  /** Resolves to `{ userId, idToken }`, or to null for a guest. An expired token is refreshed. */
+  async function getCredentials() {
+    await authReady;
+    return firebaseUser && { userId: firebaseUser.uid, idToken: await firebaseUser.getIdToken() };
+  }
+
+  /** Picks up a verified address. Firebase signs out a user who was deleted or revoked. */
+  async function refreshUser() {
+    if (!firebaseUser) return;
+    await reload(firebaseUser).catch((error) => console.warn(`reload failed with ${error.code}`));
+  }
+
+  const storedUser = await readStoredUser(secureStorage);
   const store = createStore(() => ({
-    user: null,
-
-    /** Resolves to `{ userId, idToken }`, or to null for a guest. */
-    async getCredentials() {
-      await auth.authStateReady();
-      const { currentUser } = auth;
-      return currentUser && { userId: currentUser.uid, idToken: await currentUser.getIdToken() };
-    },
+    user: storedUser,
+    hasSessionEnded: false,
+    pendingAction: null,
+    signIn,
+    signOut,
+    getCredentials,
+    refreshUser,
   }));
+  if (auth.currentUser) adoptUser(auth.currentUser);
+  const authReady = auth.authStateReady().then(handleAuthChange);
 
-  onStop(
-    onIdTokenChanged(auth, (firebaseUser) =>
-      store.setState({ user: firebaseUser && { id: firebaseUser.uid, email: firebaseUser.email } }),
-    ),
-  );
+  onStop(onIdTokenChanged(auth, handleAuthChange));
+  onStop(subscribeToValue(stores.connectivity, (state) => state.resumeCount, refreshUser));
   return store;
 }

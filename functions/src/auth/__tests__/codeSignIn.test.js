@@ -156,7 +156,7 @@ describe('requestSignInCode', () => {
 
   it('sends five codes an hour to one address, whatever its case and the device', async () => {
     const email = createRandomEmail();
-    const responses = await sendInParallel(7, (_, index) =>
+    const responses = await sendInParallel(7, (_item, index) =>
       createApiCaller({ apiUrl: server.apiUrl }).send('requestSignInCode', {
         email: index % 2 === 0 ? email : email.toUpperCase(),
       }),
