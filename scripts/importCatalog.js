@@ -54,6 +54,7 @@ async function runImport() {
   const bars = values['dry-run']
     ? await printBars(paths, options)
     : await storeBars(values.project ?? process.env.GCLOUD_PROJECT, paths, options);
+  if (bars.length === 0) throw new ImportError('No row was accepted as a bar');
   console.error(formatCoverage(measureCoverage(bars)));
 }
 

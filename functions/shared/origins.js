@@ -18,6 +18,7 @@ export const ORIGIN_REGIONS_BY_COUNTRY = {
     'Tolima',
     'Tumaco',
   ],
+  Congo: [],
   'Costa Rica': ['Coto Brus', 'Talamanca', 'Upala'],
   "Côte d'Ivoire": [],
   Cuba: ['Baracoa'],
@@ -59,7 +60,7 @@ export const ORIGIN_REGIONS_BY_COUNTRY = {
   ],
   Philippines: ['Bohol', 'Davao', 'South Cotabato'],
   'Puerto Rico': [],
-  'Republic of the Congo': [],
+
   Réunion: [],
   'Saint Lucia': [],
   'Saint Vincent and the Grenadines': [],

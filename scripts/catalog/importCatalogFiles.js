@@ -24,6 +24,11 @@ function isChanged({ bar, previousBar }) {
   return !isDeepStrictEqual(structuredClone(bar), structuredClone(previousBar));
 }
 
+/** An import moves a duplicate's records to the survivor; a curator's merge leaves them. */
+function isImportRedirect(bar) {
+  return bar.importState?.records.length === 0;
+}
+
 async function applyRecords(services, entries, reporter) {
   const { firestore } = services;
   const [{ storedBars, updateTimesById }, makerOverrides] = await Promise.all([
@@ -40,8 +45,9 @@ async function applyRecords(services, entries, reporter) {
   if (changedPlans.length > 0)
     await writeBars(firestore, changedPlans, { updateTimesById, reporter });
 
-  const redirects = changedPlans.flatMap((writes) => writes.slice(1));
-  for (const { bar } of redirects) {
+  // Earlier redirects are included, because an interrupted import may not have moved their entries.
+  const redirects = changedPlans.flatMap((writes) => writes.slice(1)).map(({ bar }) => bar);
+  for (const bar of [...storedBars.filter(isImportRedirect), ...redirects]) {
     await moveJournalEntries(services, { fromBarId: bar.id, toBarId: bar.mergedIntoBarId });
   }
   const createdCount = changedPlans.filter(([{ previousBar }]) => !previousBar).length;

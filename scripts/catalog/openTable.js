@@ -59,16 +59,25 @@ async function readHeaderCandidates(filePath) {
 }
 
 function findHeader(filePath, candidates, formats) {
-  for (const candidate of candidates) {
-    const format = formats.find(({ requiredColumns }) =>
-      requiredColumns.every((column) => candidate.columns.includes(column)),
-    );
-    if (format) return { ...candidate, format };
-  }
-  const expectedHeaders = formats.map(
-    (format) => `${format.name} (${format.requiredColumns.join(', ')})`,
+  const matches = candidates.flatMap((candidate) =>
+    formats.map((format) => {
+      const { requiredColumns } = format;
+      const missingColumns = requiredColumns.filter((name) => !candidate.columns.includes(name));
+      const foundCount = requiredColumns.length - missingColumns.length;
+      return { header: { ...candidate, format }, missingColumns, foundCount };
+    }),
   );
-  throw new ImportError(`${filePath} has no header row of: ${expectedHeaders.join('; ')}`);
+  const completeMatch = matches.find(({ missingColumns }) => missingColumns.length === 0);
+  if (completeMatch) return completeMatch.header;
+
+  const [closestMatch] = matches.sort((first, second) => second.foundCount - first.foundCount);
+  if (closestMatch?.foundCount > 0) {
+    const { header, missingColumns } = closestMatch;
+    throw new ImportError(
+      `${filePath}:${header.lineNumber} lacks columns of ${header.format.name}: ${missingColumns.join(', ')}`,
+    );
+  }
+  throw new ImportError(`${filePath} has no header row of a format in docs/catalog.md`);
 }
 
 /**

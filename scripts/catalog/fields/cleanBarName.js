@@ -10,14 +10,16 @@ const COCOA_PERCENT_PATTERN = new RegExp(
 const JUNK_PATTERNS = [
   /\((?:lot|pack|x ?\d|\d+ ?x)[^)]*\)/gi,
   /\b(?:lot de )?(?:\d+ ?x ?)?\d+(?:[.,]\d+)? ?(?:g|gr|grs|grammes|grams?|kg|oz)\b\.?(?: ?x ?\d+)?/gi,
+  /\d+[.,]\d\d ?[€$£]\S*|[€$£] ?\d+[.,]\d\d|(?<= )\?+/g,
   /\blot de \d+\b|\bx ?\d+$|\b\d{6,}\b/gi,
-  /[\p{Extended_Pictographic}\p{Regional_Indicator}\ufe0f\ufffd*_"«»]|&quot;/gu,
+  /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u200d|\ufe0f|[\ufffd*_"«»]/gu,
+  /<\/?[a-z]+>|&(quot|nbsp)\b;?/gi,
 ];
 /** "Tablette de chocolat noir" and "Dark chocolate bar" say what every entry of the catalog is. */
 const BAR_NOUN_PATTERN =
-  /^(?:\d+ )?(?:tablettes?|tab|tavoletta|tableta)\b\.? ?(?:(?:de|di|au) )?|(?<=chocolate) bar\b/gi;
+  /^(?:\d+ )?(?:tablettes?|tab|tavoletta|tableta|barre(?= (?:de )?chocolat))\b\.? ?(?:(?:de|di|au) )?|(?<=chocolate) bars?\b/gi;
 const EDGE_PATTERN =
-  /^(?:[\s,.:;|•/&+–-]|(?:de|di|by) )+|(?:[\s,.:;|•/&+–-]| (?:de|di|à|a|al|au|by|con|with|et))+$/giu;
+  /^(?:[\s,.:;?|•/&+–-]| (?:de|di|by) )+|(?:[\s,.:;|•/&+–-]| (?:de|di|à|a|al|au|by|con|with|et))+$/giu;
 
 /** Removes each run of words that spells `makerName`, with a possessive "s" if it has one. */
 function removeMakerName(text, makerName) {
@@ -46,22 +48,33 @@ function removeCocoaPercent(text, cocoaPercent) {
 function cleanPunctuation(text) {
   return text
     .replace(/\(\W*\)/g, ' ')
+    .replace(/\bw\/ ?/gi, 'with ')
     .replace(/\s+/g, ' ')
+    .replace(/(?<=^| )(\p{L}{4,}) \1(?= |$)/giu, '$1')
     .replace(/ ?([,:–-])(?: ?[,–-])+ /g, '$1 ')
     .replace(/ (?=[,.)])|(?<=\() /g, '')
     .replace(/,(?=\p{L})/gu, ', ')
     .replace(EDGE_PATTERN, '');
 }
 
+/** In "Hershey's with Skor" the maker's name is part of the phrase. */
+function isFragment(text) {
+  return /^\W*(with|avec|aux?|con|mit) /i.test(text);
+}
+
 /**
  * Returns a product name in title case without what a bar's card shows anyway (maker, cocoa
- * percentage) and without weights. Returns '' if nothing else is in it.
+ * percentage) and without weights or prices. Returns '' if nothing else is in it.
  */
 export function cleanBarName(text, { makerName, cocoaPercent }) {
   const withoutJunk = JUNK_PATTERNS.reduce(
     (name, pattern) => name.replace(pattern, ' '),
     text.replaceAll('&amp;', '&'),
   );
-  const name = removeCocoaPercent(removeMakerName(withoutJunk, makerName), cocoaPercent);
+  const withoutMaker = removeMakerName(withoutJunk, makerName);
+  const name = removeCocoaPercent(
+    isFragment(withoutMaker) ? withoutJunk : withoutMaker,
+    cocoaPercent,
+  );
   return toTitleCase(cleanPunctuation(cleanPunctuation(name).replace(BAR_NOUN_PATTERN, '')));
 }

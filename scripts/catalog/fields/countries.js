@@ -2,11 +2,13 @@ import isoCountries from 'i18n-iso-countries';
 
 import { splitWords } from '../../../functions/shared/normalizeText.js';
 
+const COUNTRY_CODES = Object.keys(isoCountries.getAlpha2Codes());
 const LANGUAGES = ['fr', 'it', 'de', 'es', 'nl', 'pt', 'en'];
 
 /** The names that shoppers use, where the ISO name is longer or differs. */
 const DISPLAY_NAMES_BY_CODE = {
   CD: 'DR Congo',
+  CG: 'Congo',
   CI: "Côte d'Ivoire",
   CN: 'China',
   RE: 'Réunion',
@@ -20,10 +22,10 @@ const DISPLAY_NAMES_BY_CODE = {
 /** Typos, abbreviations, adjectives and parts of countries that occur in the sources. */
 const ALIASES_BY_CODE = {
   BO: ['Bolivian'],
-  CD: ['DR Congo', 'DRC'],
+  CD: ['DRC'],
   CO: ['Colombian', 'Columbia'],
   DO: ['Dom Rep', 'Domin Rep', 'Dominican', 'Saint Domingue', 'Santo Domingo'],
-  EC: ['Ecuadorian', 'Equador'],
+  EC: ['Ecuadorian', 'Equador', 'Equator'],
   GB: ['England', 'Scotland', 'Wales', 'Northern Ireland'],
   ID: ['Java', 'Sulawesi', 'Sumatra'],
   LC: ['St Lucia'],
@@ -48,14 +50,16 @@ function listSpellings(code) {
   return [...isoNames, getDisplayName(code), ...(ALIASES_BY_CODE[code] ?? [])];
 }
 
-/** Every `[spelling, country]` pair, with the country's English display name. */
-export const COUNTRY_SPELLINGS = Object.keys(isoCountries.getAlpha2Codes()).flatMap((code) =>
-  listSpellings(code).map((spelling) => [spelling, getDisplayName(code)]),
+/** Display names are last, so they win where ISO gives two countries one name, as with "Congo". */
+const COUNTRIES_BY_KEY = new Map(
+  [
+    ...COUNTRY_CODES.flatMap((code) => listSpellings(code).map((spelling) => [spelling, code])),
+    ...Object.entries(DISPLAY_NAMES_BY_CODE).map(([code, name]) => [name, code]),
+  ].map(([spelling, code]) => [splitWords(spelling).join(''), getDisplayName(code)]),
 );
 
-const COUNTRIES_BY_KEY = new Map(
-  COUNTRY_SPELLINGS.map(([spelling, country]) => [splitWords(spelling).join(''), country]),
-);
+/** Every spelling that `findCountry` knows. */
+export const COUNTRY_SPELLINGS = COUNTRY_CODES.flatMap(listSpellings);
 
 /** Returns the English name of the country that `text` spells, or null. */
 export function findCountry(text) {

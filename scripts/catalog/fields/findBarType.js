@@ -1,11 +1,13 @@
+import { findGlossaryEntries } from '../../../functions/shared/ingredients/findGlossaryEntries.js';
+import { splitIngredientText } from '../../../functions/shared/ingredients/splitIngredientText.js';
 import { splitWords } from '../../../functions/shared/normalizeText.js';
 
 const MIN_DARK_COCOA_PERCENT = 60;
 const MAX_COCOA_PERCENTS = { white: 50, milk: 72, other: 55 };
 
 const NAME_PATTERNS = {
-  dark: /\b(dark|noirs?|(extra)?fondente|negro|nero|amargo|puur|\w*bitter|bittersweet|semi ?sweet|dunkle|mork)\b/,
-  milk: /(?<!\b(sans|senza|sin|no|without|ohne) )\b(milk|lait|latte|leche|melk|\w*milch\w*)\b(?! free)/,
+  dark: /\b(dark|noirs?|(extra)?fondente\w*|unsweetened|negro|nero|amargo|puur|\w*bitter|bittersweet|semi ?sweet|dunkle|mork)\b/,
+  milk: /(?<!\b(sans|senza|sin|no|without|ohne) )\b((oat|dairy)?milk|lait|latte|leche|melk|ljus|\w*milch\w*)\b(?! free)/,
   white: /\b(white|blancs?|bianco|blanco|weisse?|witte?)\b/,
   other: /\b(ruby|rubis|blonde?|dulcey)\b/,
 };
@@ -26,6 +28,16 @@ function listMatchingTypes(patterns, text, cocoaPercent) {
   );
 }
 
+function inferType(ingredientText, cocoaPercent) {
+  if (cocoaPercent >= MIN_DARK_COCOA_PERCENT) return 'dark';
+
+  const { ingredients } = splitIngredientText(ingredientText);
+  const keys = ingredients.flatMap(findGlossaryEntries).map((entry) => entry.key);
+  const hasMilk = keys.includes('milk powder') || keys.includes('milk');
+  if (keys.includes('cocoa mass') && hasMilk) return 'milk';
+  return keys[0] === 'cocoa mass' ? 'dark' : 'other';
+}
+
 /** Returns the type of an Open Food Facts product, from the first field that names exactly one. */
 export function findBarType({ name, genericName, categories, ingredientText }, cocoaPercent) {
   const toWords = (text) => splitWords(text).join(' ').replace('dark milk', 'milk');
@@ -36,5 +48,5 @@ export function findBarType({ name, genericName, categories, ingredientText }, c
     listMatchingTypes(INGREDIENT_PATTERNS, toWords(ingredientText), cocoaPercent),
   ];
   const statedType = typeLists.find((types) => types.length === 1)?.[0];
-  return statedType ?? (cocoaPercent >= MIN_DARK_COCOA_PERCENT ? 'dark' : 'other');
+  return statedType ?? inferType(ingredientText, cocoaPercent);
 }

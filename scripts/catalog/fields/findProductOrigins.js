@@ -7,11 +7,14 @@ const OTHER_INGREDIENT =
 /** "vanille Bourbon de Madagascar": an ingredient and the rest of its clause. */
 const OTHER_INGREDIENT_CLAUSE_PATTERN = new RegExp(`\\b${OTHER_INGREDIENT}\\b[^,;.]*`, 'g');
 /** "Madagascar vanilla", "Brazil nuts". */
-const OTHER_INGREDIENT_ATTRIBUTE_PATTERN = /\w+ (bourbon )?(vanilla|vanille|nuts?|coffee)\b/g;
+const OTHER_INGREDIENT_ATTRIBUTE_PATTERN = /\w+ (bourbon )?(vanilla|nuts?|coffee)\b/g;
+
+/** The article in "d'Équateur" and "dell'Ecuador". */
+const ELISION_PATTERN = /\b(d|l|dell|dall)['’](?!ivoire)/gi;
 
 function findCacaoOrigins(text) {
   return findOriginsInText(
-    normalizeText(text.replace(/['’]/g, ' '))
+    normalizeText(text.replace(ELISION_PATTERN, ' '))
       .replace(OTHER_INGREDIENT_ATTRIBUTE_PATTERN, '')
       .replace(OTHER_INGREDIENT_CLAUSE_PATTERN, ''),
   );

@@ -45,6 +45,7 @@ export function cleanMakerName(text) {
     .replace(/ ?\([^)]*\)?/g, '')
     .replace(/^(.+), The$/, 'The $1')
     .replace(/ +/g, ' ')
+    .replace(' !', '!')
     .trim()
     .replace(LEGAL_SUFFIX_PATTERN, '');
   const words = splitWords(name).join(' ');
@@ -54,9 +55,9 @@ export function cleanMakerName(text) {
 
 /** Open Food Facts has brands in lower case, in capitals, and as tags such as "raw-halo". */
 function formatBrand(brand) {
-  const isSingleCase = brand === brand.toLowerCase() || brand === brand.toUpperCase();
-  if (!isSingleCase || findKnownMaker(brand)) return brand;
-  return toTitleCase(brand.replace(/-s\b/g, "'s").replaceAll('-', ' '));
+  if (findKnownMaker(brand) || /^\p{Lu}{2,3}$/u.test(brand)) return brand;
+  const isTag = brand === brand.toLowerCase();
+  return toTitleCase(isTag ? brand.replace(/-s\b/g, "'s").replaceAll('-', ' ').trim() : brand);
 }
 
 /** Returns the maker among the comma-separated `brands` of an Open Food Facts product, or ''. */

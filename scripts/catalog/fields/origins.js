@@ -16,14 +16,15 @@ const ALIASES_BY_REGION = {
   Hawaii: ['Oahu', 'Kauai', 'Maui', 'Kona', 'Big Island', 'Hilo', 'Waialua'],
   Huánuco: ['Tingo Maria'],
   Junín: ['Pangoa', 'Satipo', 'Chanchamayo'],
-  Kerala: ['Idukki', 'Kerla'],
+  Kerala: ['Idukki'],
   Kilombero: ['Kokoa Kamili', 'Kakao Kamili', 'Mbingu'],
   Madang: ['Karkar'],
   Matagalpa: ['La Dalia'],
   Morobe: ['Markham Valley'],
   Piura: ['Chulucanas', 'Morropon'],
-  Sambirano: ['Ambanja', 'Bejofo', 'Akesson', 'Akessons'],
+  Sambirano: ['Ambanja', 'Bejofo', 'Akesson', 'Akessons', 'Ambolikapiky'],
   Soconusco: ['Xoconusco'],
+  'South Cotabato': ['Kablon'],
   Tabasco: ['Comalcalco'],
   'Vanua Levu': ['Matasawalevu'],
   Waslala: ['Wasalala'],
@@ -38,10 +39,13 @@ function toPaddedWords(text) {
 }
 
 /** Longest first, so that "DR Congo" is consumed before "Congo". */
-const ORIGIN_SPELLINGS = COUNTRY_SPELLINGS.filter(
-  ([, country]) => ORIGIN_COUNTRIES.includes(country) && !MARKET_COUNTRIES.includes(country),
-)
-  .map(([spelling, country]) => [toPaddedWords(spelling), country])
+const ORIGIN_SPELLINGS = COUNTRY_SPELLINGS.map((spelling) => [
+  toPaddedWords(spelling),
+  findCountry(spelling),
+])
+  .filter(
+    ([, country]) => ORIGIN_COUNTRIES.includes(country) && !MARKET_COUNTRIES.includes(country),
+  )
   // "Grenade" is also French for pomegranate, and "Granada" Spanish.
   .filter(([phrase]) => !/^ (grenade|granada) $/.test(phrase))
   .sort(([first], [second]) => second.length - first.length);

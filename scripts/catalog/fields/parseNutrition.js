@@ -17,16 +17,20 @@ function isInRange(field, value) {
   return value === null || (value >= min && value <= max);
 }
 
+function parseQuantity(text) {
+  return parseDecimal(text.replace(/ ?(g|kcal|kj)$/i, ''));
+}
+
 function parseEnergyKcal(cells) {
-  const energyKj = parseDecimal(cells.energyKj);
-  const values = [parseDecimal(cells.energyKcal), energyKj && energyKj / KJ_PER_KCAL]
+  const energyKj = parseQuantity(cells.energyKj);
+  const values = [parseQuantity(cells.energyKcal), energyKj && energyKj / KJ_PER_KCAL]
     .filter((value) => value !== null)
     .map(Math.round);
   return values.find((value) => isInRange('energyKcal', value)) ?? values[0] ?? null;
 }
 
 function parseGrams(text) {
-  const grams = parseDecimal(text.replace(/\s*g$/, ''));
+  const grams = parseQuantity(text);
   return grams === null ? null : Math.round(grams * 10) / 10;
 }
 
@@ -48,15 +52,17 @@ function isPlausible(nutrition) {
  * `sugars`, `protein`). One implausible value discredits the others, so it gives null.
  */
 export function parseNutrition(cells, reportWarning) {
-  if (Object.values(cells).every((text) => text === '')) return null;
+  const texts = Object.values(cells).filter((text) => text !== '');
+  if (texts.length === 0) return null;
+
   const nutrition = {
     energyKcal: parseEnergyKcal(cells),
     fat: parseGrams(cells.fat),
     sugars: parseGrams(cells.sugars),
     protein: parseGrams(cells.protein),
   };
-  const hasValue = Object.values(nutrition).some((value) => value !== null);
-  if (hasValue && isPlausible(nutrition)) return nutrition;
+  const areNumbers = texts.every((text) => parseQuantity(text) !== null);
+  if (areNumbers && isPlausible(nutrition)) return nutrition;
   reportWarning(`ignored implausible nutrition ${JSON.stringify(cells)}`);
   return null;
 }

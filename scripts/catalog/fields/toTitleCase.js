@@ -4,6 +4,8 @@ const MINOR_WORDS = new Set(
     ' ',
   ),
 );
+const CLAUSE_START_PATTERN = /([,:(] ?| [–-] )$/;
+const ARTICLE_PATTERN = /^(a|la|les?|the|l['’].*)$/i;
 const ELISION_PATTERN = /^(d|l|all|dell)(['’])(\p{L}.*)$/iu;
 /** Shorter words in capitals are taken for acronyms when the text also has lower case. */
 const MIN_SHOUTED_WORD_LENGTH = 4;
@@ -32,8 +34,11 @@ function formatWord(word, { isFirst, isTextUpperCase, keepsAcronyms }) {
 /** Returns `text` in title case. `keepsAcronyms` leaves every word in capitals as it is. */
 export function toTitleCase(text, { keepsAcronyms = false } = {}) {
   const isTextUpperCase = text === text.toUpperCase();
-  return text.replace(/(?<![\p{L}\d])\p{L}[\p{L}\p{M}'’]*/gu, (word, offset) => {
-    const isFirst = /(^|[,:(] ?)$/.test(text.slice(0, offset));
+  return text.replace(/(?<![\p{L}\d]|\bco-)\p{L}[\p{L}\p{M}'’]*/giu, (word, offset) => {
+    const precedingText = text.slice(0, offset);
+    // "Matagalpa, La Dalia" starts a proper name after the comma; "Noir, aux Amandes" does not.
+    const isFirst =
+      offset === 0 || (CLAUSE_START_PATTERN.test(precedingText) && ARTICLE_PATTERN.test(word));
     return formatWord(word, { isFirst, isTextUpperCase, keepsAcronyms });
   });
 }

@@ -1,19 +1,20 @@
-import { findIngredientSearchTerms } from '../../../functions/shared/ingredients/findIngredientSearchTerms.js';
+import { findGlossaryEntries } from '../../../functions/shared/ingredients/findGlossaryEntries.js';
 import { splitWords } from '../../../functions/shared/normalizeText.js';
 
-/** Sources word the base of every bar differently: "cocoa beans", "pâte de cacao", "nibs". */
-const BASE_INGREDIENT_PATTERN =
-  /ca?c[ao]{2}|kakao|chocolat|sucre|sugar|zucker|zucchero|azucar|sweetener/;
+/** Sources word these differently for one recipe: "cocoa beans", "pâte de cacao", "nibs". */
+const BASE_INGREDIENT_PATTERN = /^cocoa(?! butter)|chocolate|sugar|emulsifier|flavor/;
+
+function identifyIngredient(ingredient) {
+  const glossaryKeys = findGlossaryEntries(ingredient).map((entry) => entry.key);
+  if (glossaryKeys.length === 0) return [splitWords(ingredient.replace(/\d/g, '')).join(' ')];
+  return glossaryKeys
+    .filter((key) => !BASE_INGREDIENT_PATTERN.test(key))
+    .map((key) => key.replace(/^milk .*/, 'milk').replace('sunflower lecithin', 'lecithin'));
+}
 
 /** Returns what `ingredients` add to cocoa and sugar, as text that is equal across languages. */
 function describeAdditions(ingredients) {
-  const terms = ingredients.flatMap((ingredient) => {
-    const words = splitWords(ingredient.replace(/\d/g, '')).join(' ');
-    const glossaryTerms = findIngredientSearchTerms(ingredient);
-    return glossaryTerms.length > 0 ? glossaryTerms : [words];
-  });
-  const additions = terms.filter((term) => term !== '' && !BASE_INGREDIENT_PATTERN.test(term));
-  return [...new Set(additions)].sort().join();
+  return [...new Set(ingredients.flatMap(identifyIngredient))].sort().join();
 }
 
 function haveDifferentIngredients({ ingredients: first = [] }, { ingredients: second = [] }) {

@@ -32,10 +32,7 @@ export function createInitialGroups(entries, storedBars, reporter) {
     importedBars.flatMap((bar) => bar.importState.records.map(({ key }) => [key, bar])),
   );
   const barsByGtin = indexBarsByGtin(storedBars);
-  const knownKeys = new Set([
-    ...entries.map(({ record }) => record.key).filter((key) => !barsByKey.has(key)),
-    ...barsByKey.keys(),
-  ]);
+  const knownKeys = new Set([...entries.map(({ record }) => record.key), ...barsByKey.keys()]);
   const recordMapsByBar = new Map(
     importedBars
       .filter(isListedBar)

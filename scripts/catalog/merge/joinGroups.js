@@ -1,11 +1,20 @@
 import { splitWords } from '../../../functions/shared/normalizeText.js';
+import { createMakerKey } from '../fields/makerNames.js';
 import { areRecordsCompatible } from './areRecordsCompatible.js';
 import { groupBy } from './groupBy.js';
 
-/** Without a percentage or ingredients, a name such as "Milk Chocolate" identifies no bar. */
-function isIdentifiedByName(record) {
-  return (
-    Boolean(record.makerName) && (record.cocoaPercent !== null || record.ingredients.length > 0)
+/**
+ * Without a percentage or ingredients, a name such as "Milk Chocolate" is too little to take over
+ * another record's allergens, so such a record matches only records that are equally bare.
+ */
+function createIdentity({ makerName, name, cocoaPercent, ingredients }) {
+  const isBare = cocoaPercent === null && ingredients.length === 0;
+  return [createMakerKey(makerName), splitWords(name).join(''), cocoaPercent, isBare].join('/');
+}
+
+function isRemovedByCurator(gtin, group) {
+  return group.storedBars.some(
+    (bar) => bar.curatedFields.includes('barcodes') && !bar.barcodes.includes(gtin),
   );
 }
 
@@ -23,7 +32,7 @@ function areGroupsCompatible(first, second) {
  * Joins the `initialGroups` (`{ records, storedBars }`) that describe one bar, and returns the
  * resulting groups. `records` are all their records, most trusted first.
  */
-export function joinGroups(initialGroups, records, getMakerId) {
+export function joinGroups(initialGroups, records) {
   const groupsByKey = new Map(
     initialGroups.flatMap((group) => group.records.map((record) => [record.key, group])),
   );
@@ -44,17 +53,16 @@ export function joinGroups(initialGroups, records, getMakerId) {
     });
   }
 
-  const barcodeUses = records.flatMap(({ key, barcodes = [] }) =>
-    barcodes.map((gtin) => ({ key, gtin })),
-  );
+  const barcodeUses = records
+    .flatMap(({ key, barcodes = [] }) => barcodes.map((gtin) => ({ key, gtin })))
+    .filter(({ key, gtin }) => !isRemovedByCurator(gtin, groupsByKey.get(key)));
   for (const uses of groupBy(barcodeUses, (use) => use.gtin).values()) {
     joinPairs(uses.map((use) => use.key));
   }
   for (const record of records) joinRecords(record.linkedKey, record.key);
 
-  const createIdentity = ({ makerName, name, cocoaPercent }) =>
-    [getMakerId(makerName), splitWords(name).join(''), cocoaPercent].join('/');
-  for (const namesakes of groupBy(records.filter(isIdentifiedByName), createIdentity).values()) {
+  const namedRecords = records.filter((record) => record.makerName);
+  for (const namesakes of groupBy(namedRecords, createIdentity).values()) {
     joinPairs(
       namesakes.map((record) => record.key),
       areGroupsCompatible,

@@ -32,7 +32,7 @@ function planGroup({ records, storedBars, facts }, context) {
   const [previousBar = null, ...duplicateBars] = [...storedBars].sort(compareStoredBars);
   const isAvailable = (gtin) => [undefined, ...storedBars].includes(context.barsByGtin.get(gtin));
   const importedMaker = context.getImportedMaker(facts.makerName);
-  const maker = context.getMaker(facts.makerName);
+  const maker = context.makerOverrides.get(importedMaker.id) ?? importedMaker;
   const importedFacts = {
     ...facts,
     barcodes: facts.barcodes.filter(isAvailable),
@@ -49,7 +49,11 @@ function planGroup({ records, storedBars, facts }, context) {
     importState: { makerName: importedMaker.name, records },
   });
   const redirects = duplicateBars.map((duplicateBar) => ({
-    bar: { ...duplicateBar, mergedIntoBarId: bar.id, importState: null },
+    bar: {
+      ...duplicateBar,
+      mergedIntoBarId: bar.id,
+      importState: { ...bar.importState, records: [] },
+    },
     previousBar: duplicateBar,
   }));
   return [{ bar, previousBar }, ...redirects];
@@ -66,16 +70,16 @@ export function planImport(entries, { storedBars, makerOverrides, now, reporter 
   const previousMakerNames = storedBars.flatMap((bar) => bar.importState?.makerName ?? []);
   const getImportedMaker = resolveMakers(records, previousMakerNames);
 
-  function getMaker(makerName) {
-    const maker = getImportedMaker(makerName);
-    return makerOverrides.get(maker.id) ?? maker;
-  }
-
-  const groups = joinGroups(initialGroups, records, (makerName) => getImportedMaker(makerName).id)
+  const groups = joinGroups(initialGroups, records)
     .map((group) => ({ ...group, records: group.records.sort(compareRecords) }))
     .map((group) => ({ ...group, facts: combineRecords(group.records) }))
     // A link to a bar that a curator merged away forms a group without a bar.
     .filter((group) => group.facts.makerName);
-  const context = { barsByGtin: indexBarsByGtin(storedBars), getImportedMaker, getMaker, now };
+  const context = {
+    barsByGtin: indexBarsByGtin(storedBars),
+    getImportedMaker,
+    makerOverrides,
+    now,
+  };
   return distinguishNamesakes(groups).map((group) => planGroup(group, context));
 }
