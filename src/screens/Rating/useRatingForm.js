@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { tastingContentSchema } from '../../../functions/shared/schemas/journalSchemas.js';
+import { ROUTES } from '../../constants/routes.js';
+import { useJournal, useJournalMutation } from '../../hooks/useJournal.js';
+import { useServices } from '../../hooks/useRuntime.js';
+import { useViewer } from '../../hooks/useViewer.js';
+import { useTastingDraft } from './useTastingDraft.js';
+
+const EMPTY_CONTENT = { rating: null, flavorTags: [], note: '', buyAgain: null };
+
+function getContent({ rating, flavorTags, note, buyAgain }) {
+  return { rating, flavorTags, note, buyAgain };
+}
+
+export function useRatingForm({ bar, tastingId: editedId, prefill }) {
+  const navigation = useNavigation();
+  const { createUuid, haptics, snackbar } = useServices();
+  const { userId } = useViewer();
+  const journal = useJournal();
+  const [editedTasting] = useState(() => journal.tastings.get(editedId)?.record ?? null);
+  // One id for the life of the form makes a double tap on Save store one tasting.
+  const [tastingId] = useState(() => editedId ?? createUuid());
+  const isSavedRef = useRef(false);
+
+  const form = useForm({
+    resolver: zodResolver(tastingContentSchema),
+    defaultValues: editedTasting ? getContent(editedTasting) : { ...EMPTY_CONTENT, ...prefill },
+  });
+  const draft = useTastingDraft(form, editedId ?? bar.id, { restores: !prefill });
+
+  function leave(navigationAction) {
+    if (isSavedRef.current) return;
+    isSavedRef.current = true;
+    draft.removeDraft();
+    navigation.dispatch(navigationAction);
+  }
+
+  function handleSaved() {
+    haptics.playSuccess();
+    if (!userId) {
+      leave(StackActions.replace(ROUTES.signIn, { reason: 'rate' }));
+      return;
+    }
+    leave(StackActions.pop());
+    snackbar.show({ text: 'Saved to My Bars' });
+  }
+
+  function handleDeleted() {
+    leave(StackActions.pop());
+    snackbar.show({ text: 'Tasting deleted' });
+  }
+
+  const saving = useJournalMutation('saveTasting', { onSuccess: handleSaved });
+  const deletion = useJournalMutation('deleteTasting', { onSuccess: handleDeleted });
+
+  return {
+    form,
+    draft,
+    editedTasting,
+    isSavedRef,
+    isDirty: form.formState.isDirty || Boolean(prefill),
+    isSaving: saving.isPending,
+    errorMessage: saving.errorMessage ?? deletion.errorMessage,
+    saveTasting: (content) => saving.mutate({ bar, tastingId, content }),
+    deleteTasting: () => deletion.mutate({ tastingId }),
+  };
+}
