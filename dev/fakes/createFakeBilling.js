@@ -27,18 +27,18 @@ function createTrialFields() {
 /**
  * Returns a Billing that stands for one store account, whose receipts the dev backend accepts.
  * `priorPlanId` is a purchase of an earlier installation, which only `restore` finds.
- * `purchaseStatus` is the status of every purchase. `configure` changes the other options.
+ * `purchaseStatus` is the status of every purchase. `configure` changes the options.
  */
-export function createFakeBilling({ priorPlanId = null, ...initialOptions } = {}) {
+export function createFakeBilling(initialOptions) {
   const options = {
     isAvailable: true,
     isTrialEligible: true,
     purchaseStatus: 'purchased',
+    priorPlanId: null,
     ...initialOptions,
   };
   const listeners = new Set();
   const transactions = [];
-  let restorablePlanId = priorPlanId;
   let pendingPlanId = null;
 
   function toStorePurchase(transaction) {
@@ -77,9 +77,14 @@ export function createFakeBilling({ priorPlanId = null, ...initialOptions } = {}
   }
 
   function restore() {
-    if (restorablePlanId) addTransaction(restorablePlanId);
-    restorablePlanId = null;
+    if (options.priorPlanId) addTransaction(options.priorPlanId);
+    options.priorPlanId = null;
     return transactions.map(toStorePurchase);
+  }
+
+  function approvePendingPurchase() {
+    if (pendingPlanId) deliver(addTransaction(pendingPlanId));
+    pendingPlanId = null;
   }
 
   /** Ends every subscription at `expiresAt`, and reports it as the store reports a renewal. */
@@ -105,7 +110,7 @@ export function createFakeBilling({ priorPlanId = null, ...initialOptions } = {}
     openSubscriptionSettings: () => respond(() => {}),
 
     configure: (changedOptions) => Object.assign(options, changedOptions),
-    approvePendingPurchase: () => deliver(addTransaction(pendingPlanId)),
+    approvePendingPurchase,
     expireSubscriptions,
     countUnfinishedPurchases: () => transactions.filter(({ isFinished }) => !isFinished).length,
   };
