@@ -1,3 +1,4 @@
 export function createDevConsoleAdapters() {
-  return {};
+  // The Auth emulator accepts any key.
+  return { consoleConfig: { firebaseApiKey: 'demo-key' } };
 }
