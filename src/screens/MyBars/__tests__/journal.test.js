@@ -1,0 +1,265 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { FEATURED_BARS } from '../../../../dev/sampleCatalog/featuredBars.js';
+import { createTasting } from '../../../../dev/testing/createTasting.js';
+import { createTestUser } from '../../../../dev/testing/createTestUser.js';
+import { enterText, pressControl, renderApp } from '../../../../dev/testing/renderApp.js';
+import { setRating } from '../../../../dev/testing/setRating.js';
+import { isLiveRecord } from '../../../../functions/shared/journalRecords.js';
+
+const { sambirano, piura, hazelnutMilk } = FEATURED_BARS;
+const BAR_PATH = `bars/${sambirano.id}`;
+
+let user;
+
+beforeEach(async () => {
+  user = await createTestUser();
+});
+
+async function storeTasting(fields) {
+  return (await user.call('saveTasting', { tasting: createTasting(fields) })).tasting;
+}
+
+function expectServerRecords(kind, expectedRecords) {
+  return waitFor(async () => {
+    const changes = await user.call('getJournalChanges');
+    expect(changes[kind].filter(isLiveRecord)).toMatchObject(expectedRecords);
+  });
+}
+
+function findRow(bar) {
+  return screen.findByRole('button', { name: new RegExp(bar.name) });
+}
+
+function expectRows(bars) {
+  return waitFor(() => {
+    const names = screen.queryAllByText(/^(Sambirano Valley|Piura Blanco|Whole Hazelnut Milk)$/);
+    expect(names.map(({ props }) => props.children)).toEqual(bars.map(({ name }) => name));
+  });
+}
+
+async function saveRating() {
+  await pressControl('Save');
+  await waitFor(() => expect(screen.queryByLabelText('Private note')).toBeNull());
+}
+
+async function openMyBars() {
+  await pressControl('Back');
+  fireEvent.press(await screen.findByLabelText('My Bars tab'));
+}
+
+describe('Rate and note', () => {
+  it('acceptance check 7: a rated bar appears in My Bars with its stars', async () => {
+    await renderApp({ user, path: BAR_PATH });
+    await pressControl('Rate and note');
+    await setRating(4.5);
+    await pressControl('Fruity');
+    await pressControl('Citrus');
+    await enterText('Private note', 'Bright from the first melt.');
+    await saveRating();
+    await openMyBars();
+
+    expect(within(await findRow(sambirano)).getByLabelText('4.5 stars')).toBeOnTheScreen();
+    await expectServerRecords('tastings', [
+      { rating: 4.5, flavorTags: ['fruity', 'citrus'], note: 'Bright from the first melt.' },
+    ]);
+  });
+
+  it('acceptance check 11: offline, Home loads from cache and a rating syncs on reconnect', async () => {
+    const { device, restart } = await renderApp({ user });
+    const [bar] = (await user.call('getHomeShelves')).topScored;
+    const findCards = () => screen.findAllByText(bar.name);
+    await findCards();
+    device.network.setOnline(false);
+    await restart();
+
+    expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+    fireEvent.press((await findCards())[0]);
+    await pressControl('Rate and note');
+    await setRating(3);
+    await saveRating();
+    expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
+
+    act(() => device.network.setOnline(true));
+
+    await expectServerRecords('tastings', [{ barId: bar.id, rating: 3 }]);
+    await waitFor(() => expect(screen.queryByText('Waiting to sync')).toBeNull());
+  });
+
+  it('changes only the note when only the note is edited', async () => {
+    const { updatedAt, ...tasting } = await storeTasting({ flavorTags: ['fig'], buyAgain: false });
+    await renderApp({ user, path: BAR_PATH });
+    await pressControl('Edit rating');
+    await enterText('Private note', 'Edited');
+    await saveRating();
+
+    await expectServerRecords('tastings', [{ ...tasting, note: 'Edited' }]);
+  });
+
+  it('adds a dated tasting with Taste again, and deletes one after a question', async () => {
+    await storeTasting({ note: 'First', updatedAt: '2026-03-02T12:00:00.000Z' });
+    await renderApp({ user, path: BAR_PATH });
+    await pressControl(/^Taste again/);
+    await setRating(2);
+    await saveRating();
+    await expectServerRecords('tastings', [{ note: 'First' }, { rating: 2 }]);
+
+    await pressControl(/2 Mar 2026/);
+    await pressControl('Delete tasting');
+    await pressControl('Delete');
+
+    await expectServerRecords('tastings', [{ rating: 2 }]);
+  });
+
+  it('explains a missing rating and an overlong note without cutting it', async () => {
+    await renderApp({ user, path: BAR_PATH });
+    await pressControl('Rate and note');
+    await enterText('Private note', 'x'.repeat(2003));
+    await pressControl('Save');
+
+    expect(await screen.findByText('Choose a rating to save.')).toBeOnTheScreen();
+    expect(screen.getByText('Shorten your note by 3 characters.')).toBeOnTheScreen();
+    expect(screen.getByText('2,003 / 2,000')).toBeOnTheScreen();
+  });
+
+  it('restores an unsaved note after a restart, and asks before discarding it', async () => {
+    const { restart } = await renderApp({ user, path: BAR_PATH });
+    await pressControl('Rate and note');
+    await enterText('Private note', 'Unsaved');
+    await restart({ path: BAR_PATH });
+    await pressControl('Rate and note');
+    expect(await screen.findByDisplayValue('Unsaved')).toBeOnTheScreen();
+
+    await pressControl('Close');
+    await pressControl('Discard');
+    await pressControl('Rate and note');
+
+    expect(await screen.findByText('0 / 2,000')).toBeOnTheScreen();
+    expect(screen.queryByDisplayValue('Unsaved')).toBeNull();
+  });
+
+  it('shows an error and keeps the form on a full disk', async () => {
+    const { device } = await renderApp({ user, path: BAR_PATH });
+    await pressControl('Rate and note');
+    await setRating(4);
+    await enterText('Private note', 'Kept');
+    device.keyValueStorage.isFull = true;
+    await pressControl('Save');
+    expect(await screen.findByText(/^Not saved: your phone's storage is full/)).toBeOnTheScreen();
+
+    device.keyValueStorage.isFull = false;
+    await saveRating();
+
+    await expectServerRecords('tastings', [{ rating: 4, note: 'Kept' }]);
+  });
+
+  it("asks a guest to sign in, and saves the guest's rating afterwards", async () => {
+    const { restart } = await renderApp({ path: BAR_PATH });
+    await pressControl('Rate and note');
+    await setRating(5);
+    await saveRating();
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+
+    await restart({ user });
+
+    await expectServerRecords('tastings', [{ barId: sambirano.id, rating: 5 }]);
+  });
+});
+
+describe('My Bars', () => {
+  async function renderCollection() {
+    const updatedAt = '2026-03-01T12:00:00.000Z';
+    await user.call('addToCollection', { barId: hazelnutMilk.id, updatedAt });
+    await storeTasting({ barId: piura.id, rating: 5, updatedAt: '2026-03-02T12:00:00.000Z' });
+    await storeTasting({ rating: 3, note: 'From the market in Lisbon' });
+    const app = await renderApp({ user, path: 'my-bars' });
+    await expectRows([sambirano, piura, hazelnutMilk]);
+    return app;
+  }
+
+  async function removeRow(bar) {
+    fireEvent(await findRow(bar), 'accessibilityAction', { nativeEvent: { actionName: 'remove' } });
+  }
+
+  it('shows the empty state', async () => {
+    await renderApp({ user, path: 'my-bars' });
+
+    expect(await screen.findByText('Scan or search to start your collection.')).toBeOnTheScreen();
+  });
+
+  it('sorts, filters and searches offline', async () => {
+    const { device } = await renderCollection();
+    act(() => device.network.setOnline(false));
+
+    await pressControl('Sort by Newest');
+    await pressControl('My rating', 'menuitem');
+    await expectRows([piura, sambirano, hazelnutMilk]);
+    await pressControl('Want to try', 'tab');
+    await expectRows([hazelnutMilk]);
+    await pressControl('All', 'tab');
+    await pressControl('Filter');
+    await pressControl('Origin');
+    await pressControl(/Peru/, 'checkbox');
+    await pressControl('Done');
+    await expectRows([piura]);
+    await pressControl('Clear filters');
+    await pressControl('Search My Bars');
+    await enterText('Search bars and notes', 'lisbon');
+    await expectRows([sambirano]);
+  });
+
+  it('removes a bar, keeps its tasting, and restores it with Undo', async () => {
+    const { device } = await renderCollection();
+    await removeRow(piura);
+    await pressControl('Remove, keep tasting');
+    await expectRows([sambirano, hazelnutMilk]);
+    await expectServerRecords('collectionItems', [{}, {}]);
+    await expectServerRecords('tastings', [{ barId: piura.id }, { barId: sambirano.id }]);
+
+    await act(device.snackbar.getMessage().action.onPress);
+
+    await expectRows([sambirano, piura, hazelnutMilk]);
+  });
+
+  it('deletes the tasting of a removed bar when the user confirms it', async () => {
+    await renderCollection();
+    await removeRow(piura);
+    await pressControl('Remove and delete tasting');
+
+    await expectServerRecords('tastings', [{ barId: sambirano.id }]);
+  });
+
+  it('shows a failed sync, and syncs on returning to the foreground', async () => {
+    const { device } = await renderCollection();
+    device.httpFaults.setFault('badGateway');
+    await removeRow(hazelnutMilk);
+    expect(await screen.findByText(/^Can't sync right now/)).toBeOnTheScreen();
+
+    device.httpFaults.setFault(null);
+    act(() => device.lifecycle.returnToForeground());
+
+    await expectServerRecords('collectionItems', [{ barId: piura.id }, { barId: sambirano.id }]);
+    await waitFor(() => expect(screen.queryByText(/^Can't sync right now/)).toBeNull());
+  });
+});
+
+describe('Export and import', () => {
+  it('moves a journal to another account, after refusing a file that is no backup', async () => {
+    const tasting = await storeTasting({ note: 'Exported' });
+    const { device, restart } = await renderApp({ user, path: 'backup' });
+    await pressControl(/^Export backup/);
+    await waitFor(() => expect(device.sharing.sharedItems).toHaveLength(1));
+    const backupText = device.files.textsByUri.get(device.sharing.sharedItems[0].uri);
+
+    user = await createTestUser();
+    await restart({ user, path: 'backup' });
+    device.files.offerFile('notes.json', '[]');
+    await pressControl(/^Import backup/);
+    expect(await screen.findByText(/isn't a complete Nibnote backup/)).toBeOnTheScreen();
+    device.files.offerFile('backup.json', backupText);
+    await pressControl(/^Import backup/);
+
+    expect(await screen.findByText('Imported 1 tasting and 1 saved bar.')).toBeOnTheScreen();
+    await expectServerRecords('tastings', [tasting]);
+  });
+});
