@@ -5,6 +5,7 @@ import { createTasting } from '../../../../dev/testing/createTasting.js';
 import { createTestUser } from '../../../../dev/testing/createTestUser.js';
 import { enterText, pressControl, renderApp } from '../../../../dev/testing/renderApp.js';
 import { setRating } from '../../../../dev/testing/setRating.js';
+import { signInThroughPrompt } from '../../../../dev/testing/signInThroughPrompt.js';
 import { isLiveRecord } from '../../../../functions/shared/journalRecords.js';
 
 const { sambirano, piura, hazelnutMilk } = FEATURED_BARS;
@@ -154,13 +155,12 @@ describe('Rate and note', () => {
   });
 
   it("asks a guest to sign in, and saves the guest's rating afterwards", async () => {
-    const { restart } = await renderApp({ path: BAR_PATH });
+    await renderApp({ path: BAR_PATH });
     await pressControl('Rate and note');
     await setRating(5);
     await saveRating();
-    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
 
-    await restart({ user });
+    await signInThroughPrompt(user);
 
     await expectServerRecords('tastings', [{ barId: sambirano.id, rating: 5 }]);
   });
