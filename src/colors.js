@@ -40,7 +40,7 @@ export const WRAPPER_PALETTES = [
   { base: '#7A3C78', accent: '#C98FC0', ink: '#7A3C78' },
   { base: '#47799C', accent: '#AFD0E0', ink: '#35627F' },
   { base: '#CF5F24', accent: '#F7B27E', ink: '#B04A14' },
-  { base: '#38241C', accent: '#C29A55', ink: '#38241C' },
+  { base: '#55290F', accent: '#D2A55A', ink: '#55290F' },
   { base: '#62783A', accent: '#C9D48E', ink: '#4F642B' },
   { base: '#DE8A8A', accent: '#FBDDD0', ink: '#A8444B' },
   { base: '#14808A', accent: '#9BDAD0', ink: '#0F6870' },

@@ -21,10 +21,16 @@ export const BarCard = memo(function BarCard({ bar, caption, onPress }) {
     <Touchable onPress={() => onPress(bar)} style={{ width }}>
       <BarImage bar={bar} width={width} height={CARD_IMAGE_HEIGHT} />
       <View style={styles.texts}>
-        <AppText variant="titleSmall" numberOfLines={isLargeText ? 4 : 2}>
+        <AppText variant="titleSmall" numberOfLines={isLargeText ? 4 : 1}>
           {bar.name}
         </AppText>
-        <AppText variant="bodySmall" tone="onSurfaceVariant">
+        {/* One line keeps all cards equally tall; the middle gives way, so the percentage stays. */}
+        <AppText
+          variant="bodySmall"
+          tone="onSurfaceVariant"
+          numberOfLines={isLargeText ? undefined : 1}
+          ellipsizeMode="middle"
+        >
           {formatShortBarDetails(bar)}
         </AppText>
         {Boolean(caption) && (

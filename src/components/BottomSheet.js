@@ -28,6 +28,7 @@ export function BottomSheet({ title, isTall, onClose, children }) {
       >
         <Pressable
           aria-hidden
+          tabIndex={-1}
           onPress={onClose}
           style={[{ minHeight: insets.top + SPACING.xxl }, !isTall && styles.filled]}
         />

@@ -5,7 +5,9 @@ import { BarShelf } from '../../components/BarShelf.js';
 import { Chip } from '../../components/Chip.js';
 import { ChipRow } from '../../components/ChipRow.js';
 import { Section } from '../../components/Section.js';
+import { SkeletonBlock } from '../../components/Skeleton.js';
 import { ROUTES } from '../../constants/routes.js';
+import { RADIUS } from '../../theme.js';
 
 /** One shelf per origin, chosen with chips. `originShelves` is undefined while loading. */
 export function OriginShelf({ originShelves, headingStyle }) {
@@ -22,6 +24,7 @@ export function OriginShelf({ originShelves, headingStyle }) {
       action={{ label: 'See all', onPress: () => navigation.navigate(ROUTES.originDirectory) }}
     >
       <ChipRow isScrollable>
+        {!originShelves && <SkeletonBlock width={280} height={38} radius={RADIUS.pill} />}
         {originShelves?.map(({ origin }) => (
           <Chip
             key={origin.id}

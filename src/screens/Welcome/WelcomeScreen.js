@@ -35,7 +35,7 @@ function WelcomePanel({ panel }) {
         <PanelPicture Picture={panel.Picture} availableSize={availableSize} />
       </View>
       <View style={styles.texts}>
-        <AppText role="heading" variant="headlineMedium" isCentered>
+        <AppText role="heading" variant="headlineMedium" isCentered style={styles.title}>
           {panel.title}
         </AppText>
         <AppText tone="onSurfaceVariant" isCentered>
@@ -126,6 +126,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   hero: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   texts: { gap: SPACING.sm, paddingHorizontal: SPACING.xxl, paddingTop: SPACING.xxl },
+  title: { maxWidth: 300, alignSelf: 'center' },
   dots: { flexDirection: 'row', justifyContent: 'center', paddingBottom: SPACING.sm },
   dotTarget: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
   dot: { width: 8, height: 8, borderRadius: 4 },
