@@ -15,7 +15,7 @@ const services = {
   apiUrl: config.apiUrl,
   http: createHttpClient(config.apiUrl),
   auth: createFirebaseAuth(config.firebase, deviceAdapters.secureStorage),
-  googleSignIn: createGoogleSignIn(),
+  googleSignIn: createGoogleSignIn(config.googleClientId),
   billing: createStoreBilling(),
   createMediaStore,
 };

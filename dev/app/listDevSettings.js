@@ -1,3 +1,5 @@
+import { listBillingDevSettings } from '../billing/listBillingDevSettings.js';
+
 /** Returns the dev menu's settings. The first option of each is the initial one. */
 export function listDevSettings(device) {
   return [
@@ -24,5 +26,6 @@ export function listDevSettings(device) {
         device.lifecycle.returnToForeground?.();
       },
     },
+    ...listBillingDevSettings(device.billing),
   ];
 }

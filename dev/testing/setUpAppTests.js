@@ -22,10 +22,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// Responses from the emulators update components between a test's steps, outside any act() call.
+const EXPECTED_ERRORS = [
+  // Responses from the emulators update components between a test's steps.
+  'not wrapped in act(',
+  // ReanimatedSwipeable logs this under the Reanimated mock.
+  'Some of the callbacks in the gesture are worklets',
+];
 const logError = console.error;
 console.error = (message, ...details) => {
-  if (!String(message).includes('not wrapped in act(')) logError(message, ...details);
+  if (!EXPECTED_ERRORS.some((text) => String(message).includes(text)))
+    logError(message, ...details);
 };
 
 configure({ asyncUtilTimeout: 30_000 });

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import { parseEnvironment } from '../../functions/shared/parseEnvironment.js';
@@ -18,6 +19,10 @@ export function readConfig() {
   });
   return {
     apiUrl: environment.EXPO_PUBLIC_API_URL.replace(/\/$/, ''),
+    googleClientId: Platform.select({
+      ios: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+      android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
+    }),
     firebase: {
       apiKey: environment.EXPO_PUBLIC_FIREBASE_API_KEY,
       projectId: environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID,

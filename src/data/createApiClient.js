@@ -36,7 +36,7 @@ function runWithTimeout(callName, { timeoutMs, callerSignal }, operation) {
  * `signal`, `timeoutMs`, `onUploadProgress`; `isPublic` sends no token, so the call never waits
  * for Auth; `userId` fails the call unless that user is the one signed in.
  */
-export function createApiClient({ http, deviceId, isOnline, getCredentials }) {
+export function createApiClient({ http, deviceId, isOnline, getCredentials, onUnauthenticated }) {
   async function getAuthorizationHeader({ isPublic, userId }) {
     const credentials = isPublic ? null : await getCredentials();
     if (userId && credentials?.userId !== userId) {
@@ -53,6 +53,7 @@ export function createApiClient({ http, deviceId, isOnline, getCredentials }) {
         validateStatus: () => true,
         signal,
       });
+      if (response.status === 401) onUnauthenticated();
       return readResponseBody(callName, response);
     } catch (cause) {
       if (cause instanceof RequestError) throw cause;

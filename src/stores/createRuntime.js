@@ -56,6 +56,7 @@ export async function createRuntime(services) {
       deviceId: await loadDeviceId(services),
       isOnline: () => stores.connectivity.getState().isOnline,
       getCredentials: () => stores.session.getState().getCredentials(),
+      onUnauthenticated: () => stores.session.getState().refreshUser(),
     }),
     onStop: (cleanup) => cleanups.unshift(cleanup),
     stop: () => cleanups.splice(0).forEach((cleanup) => cleanup()),
