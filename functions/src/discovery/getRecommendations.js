@@ -11,7 +11,7 @@ import {
 export const MAX_MODEL_TASTING_COUNT = 200;
 /** Firestore accepts at most 30 values in an `in` filter. */
 const MAX_FILTER_VALUE_COUNT = 30;
-const PARALLEL_QUERY_COUNT = 4;
+const PARALLEL_QUERY_COUNT = 2;
 
 /** A tombstone has neither `createdAt` nor `barId`, so no query in this file returns one. */
 async function readLatestTastings(firestore, userId) {

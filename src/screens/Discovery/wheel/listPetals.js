@@ -1,0 +1,35 @@
+import { FLAVOR_TAG_KEYS } from '../../../../functions/shared/flavorTags.js';
+import { getFlavorColor, getFlavorLabel } from '../../../components/FlavorPill.js';
+import { createTint } from '../../../theme.js';
+
+export const INTENSITY_LABELS = ['None', 'A hint', 'Mild', 'Medium', 'Strong', 'Intense'];
+
+/** Successive flavors of one family get lighter, so that neighbouring petals differ. */
+const SHADE_RATIOS = [1, 0.76, 0.58];
+
+/** Returns the flavors of `flavorWheel` grouped by family, each with its label and color. */
+export function listPetals(flavorWheel, colors) {
+  const flavors = flavorWheel
+    .filter(({ intensity }) => intensity > 0)
+    .sort(
+      (first, second) => FLAVOR_TAG_KEYS.indexOf(first.tag) - FLAVOR_TAG_KEYS.indexOf(second.tag),
+    );
+
+  return flavors.map(({ tag, intensity }, index) => {
+    const familyColor = getFlavorColor(tag);
+    const shadeIndex = flavors
+      .slice(0, index)
+      .filter((other) => getFlavorColor(other.tag) === familyColor).length;
+    return {
+      tag,
+      intensity,
+      label: getFlavorLabel(tag),
+      intensityLabel: INTENSITY_LABELS[Math.round(intensity)],
+      color: createTint(
+        familyColor,
+        colors.onScore,
+        SHADE_RATIOS[shadeIndex % SHADE_RATIOS.length],
+      ),
+    };
+  });
+}
