@@ -10,7 +10,7 @@ import {
 } from './fieldSchemas.js';
 
 const SORTS = ['relevance', 'score', 'newest'];
-const MAX_FILTER_ID_COUNT = 50;
+export const MAX_FILTER_ID_COUNT = 50;
 const MAX_PAGE_NUMBER = 100_000;
 
 const filterIdsSchema = z
