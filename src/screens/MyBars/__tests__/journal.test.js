@@ -6,6 +6,7 @@ import { createTestUser } from '../../../../dev/testing/createTestUser.js';
 import { enterText, pressControl, renderApp } from '../../../../dev/testing/renderApp.js';
 import { setRating } from '../../../../dev/testing/setRating.js';
 import { signInThroughPrompt } from '../../../../dev/testing/signInThroughPrompt.js';
+import { HOUR_MS } from '../../../../functions/shared/durations.js';
 import { isLiveRecord } from '../../../../functions/shared/journalRecords.js';
 
 const { sambirano, piura, hazelnutMilk } = FEATURED_BARS;
@@ -16,6 +17,7 @@ let user;
 beforeEach(async () => {
   user = await createTestUser();
 });
+afterEach(() => jest.restoreAllMocks());
 
 async function storeTasting(fields) {
   return (await user.call('saveTasting', { tasting: createTasting(fields) })).tasting;
@@ -32,16 +34,22 @@ function findRow(bar) {
   return screen.findByRole('button', { name: new RegExp(bar.name) });
 }
 
+/** FlashList recycles its cells, so their order in the tree is not their order on the screen. */
+function getCellIndex(element) {
+  return element.props.index ?? getCellIndex(element.parent);
+}
+
 function expectRows(bars) {
   return waitFor(() => {
     const names = screen.queryAllByText(/^(Sambirano Valley|Piura Blanco|Whole Hazelnut Milk)$/);
+    names.sort((left, right) => getCellIndex(left) - getCellIndex(right));
     expect(names.map(({ props }) => props.children)).toEqual(bars.map(({ name }) => name));
   });
 }
 
 async function saveRating() {
   await pressControl('Save');
-  await waitFor(() => expect(screen.queryByLabelText('Private note')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Private note')).not.toBeOnTheScreen());
 }
 
 async function openMyBars() {
@@ -84,7 +92,24 @@ describe('Rate and note', () => {
     act(() => device.network.setOnline(true));
 
     await expectServerRecords('tastings', [{ barId: bar.id, rating: 3 }]);
-    await waitFor(() => expect(screen.queryByText('Waiting to sync')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Waiting to sync')).not.toBeOnTheScreen());
+  });
+
+  it('is still signed in and syncs a queued rating after a restart two hours later', async () => {
+    const { device, restart } = await renderApp({ user, path: BAR_PATH });
+    await pressControl('Rate and note');
+    act(() => device.network.setOnline(false));
+    await setRating(2.5);
+    await saveRating();
+    const laterMs = Date.now() + 2 * HOUR_MS;
+    jest.spyOn(Date, 'now').mockReturnValue(laterMs);
+    const fetchSpy = jest.spyOn(globalThis, 'fetch');
+
+    await restart();
+    act(() => device.network.setOnline(true));
+
+    await expectServerRecords('tastings', [{ rating: 2.5 }]);
+    expect(fetchSpy).toHaveBeenCalledWith(expect.stringContaining('/v1/token'), expect.anything());
   });
 
   it('changes only the note when only the note is edited', async () => {
@@ -136,7 +161,7 @@ describe('Rate and note', () => {
     await pressControl('Rate and note');
 
     expect(await screen.findByText('0 / 2,000')).toBeOnTheScreen();
-    expect(screen.queryByDisplayValue('Unsaved')).toBeNull();
+    expect(screen.queryByDisplayValue('Unsaved')).not.toBeOnTheScreen();
   });
 
   it('shows an error and keeps the form on a full disk', async () => {
@@ -239,7 +264,7 @@ describe('My Bars', () => {
     act(() => device.lifecycle.returnToForeground());
 
     await expectServerRecords('collectionItems', [{ barId: piura.id }, { barId: sambirano.id }]);
-    await waitFor(() => expect(screen.queryByText(/^Can't sync right now/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^Can't sync right now/)).not.toBeOnTheScreen());
   });
 });
 
