@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { normalizeText } from '../../functions/shared/normalizeText.js';
+import { toggleItem } from '../domain/toggleItem.js';
 import { GUTTER, SPACING } from '../theme.js';
 import { AppButton } from './AppButton.js';
 import { AppText } from './AppText.js';
@@ -56,14 +57,8 @@ export function PickerSheet({
   );
 
   function toggleValue(value) {
-    if (!isMultiple) {
-      onChange([value]);
-      onClose();
-    } else if (selectedValues.includes(value)) {
-      onChange(selectedValues.filter((selectedValue) => selectedValue !== value));
-    } else {
-      onChange([...selectedValues, value]);
-    }
+    onChange(isMultiple ? toggleItem(selectedValues, value) : [value]);
+    if (!isMultiple) onClose();
   }
 
   return (

@@ -18,6 +18,7 @@ import { premiumScreens } from './premiumScreens.js';
 import { shoppingScreens } from './shoppingScreens.js';
 import { submissionScreens } from './submissionScreens.js';
 import { TabNavigator } from './TabNavigator.js';
+import { tastingScreens } from './tastingScreens.js';
 import { usePendingScanRunner } from './usePendingScanRunner.js';
 
 const STACK_SCREENS = [
@@ -26,6 +27,7 @@ const STACK_SCREENS = [
   ...browseScreens,
   ...accountScreens,
   ...journalScreens,
+  ...tastingScreens,
   ...premiumScreens,
   ...discoveryScreens,
   ...submissionScreens,
