@@ -11,10 +11,12 @@ const device =
     ? require('./app/createBrowserDevice.js').createBrowserDevice()
     : require('./app/createPhoneDevice.js').createPhoneDevice();
 
-const services = createDevServices(device, {
+// Metro caches inlined variables in an export, so the screenshot script passes its own URLs.
+const backendUrls = globalThis.nibnoteScreenshot?.backendUrls ?? {
   apiUrl: process.env.EXPO_PUBLIC_DEV_API_URL,
   authEmulatorUrl: process.env.EXPO_PUBLIC_DEV_AUTH_EMULATOR_URL,
-});
+};
+const services = createDevServices(device, backendUrls);
 
 // The screenshot script drives the fakes through this object.
 globalThis.nibnote = {

@@ -12,7 +12,7 @@ import { SampleBarcodePicker } from './SampleBarcodePicker.js';
 export function DevApp({ services }) {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   const isBrowser = Platform.OS === 'web';
-  const showsControls = !globalThis.nibnoteHidesDevControls;
+  const showsControls = !globalThis.nibnoteScreenshot;
   return (
     <SafeAreaProvider>
       <View style={styles.app}>

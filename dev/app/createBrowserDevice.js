@@ -12,7 +12,7 @@ function overrideFontScale(fontScale) {
 
 /** The browser preview's device: fakes, with localStorage so that data survives a reload. */
 export function createBrowserDevice() {
-  overrideFontScale(globalThis.nibnoteFontScale ?? 1);
+  overrideFontScale(globalThis.nibnoteScreenshot?.fontScale ?? 1);
   return createFakeDevice({
     keyValueStorage: AsyncStorage,
     secureStorage: AsyncStorage,

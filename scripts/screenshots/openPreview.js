@@ -1,13 +1,14 @@
 import path from 'node:path';
 
+import { getBackendUrls } from '../../dev/backend/addresses.js';
 import { createApiCaller } from '../../dev/testing/createApiCaller.js';
 import { scaleText } from './scaleText.js';
 
 const ANIMATION_DURATION_MS = 450;
 const ACTION_TIMEOUT_MS = 30_000;
 
-function initializePage({ fontScale, deviceId, isFirstLaunch }) {
-  Object.assign(globalThis, { nibnoteFontScale: fontScale, nibnoteHidesDevControls: true });
+function initializePage({ fontScale, backendUrls, deviceId, isFirstLaunch }) {
+  globalThis.nibnoteScreenshot = { fontScale, backendUrls };
   globalThis.localStorage.setItem('deviceId', deviceId);
   if (!isFirstLaunch) globalThis.localStorage.setItem('v1/device/hasSeenWelcome', 'true');
 }
@@ -33,7 +34,12 @@ export async function openPreview({
   page.on('pageerror', (error) => console.error(`Page error: ${error.message}`));
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.addInitScript(initializePage, { fontScale, deviceId: guest.deviceId, isFirstLaunch });
+  await page.addInitScript(initializePage, {
+    fontScale,
+    backendUrls: getBackendUrls(),
+    deviceId: guest.deviceId,
+    isFirstLaunch,
+  });
 
   const findVisible = (locator) => locator.filter({ visible: true }).last();
   const applyFontScale = () => fontScale !== 1 && page.evaluate(scaleText, fontScale);
