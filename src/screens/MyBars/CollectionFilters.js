@@ -1,52 +1,41 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip.js';
 import { ChipRow } from '../../components/ChipRow.js';
+import { FilterChip, formatSelection } from '../../components/FilterChip.js';
 import { PickerSheet } from '../../components/PickerSheet.js';
 import { SPACING } from '../../theme.js';
 import { LIST_FILTERS, listFilterOptions } from './listFilterOptions.js';
 
 const RATING_OPTIONS = [
-  { value: null, label: 'Any rating' },
   { value: 5, label: '5 stars' },
   ...[4.5, 4, 3.5, 3, 2].map((value) => ({ value, label: `${value} stars and up` })),
 ];
 
-function PickerChip({ title, selectionLabel, ...pickerProps }) {
-  const [isOpen, setIsOpen] = useState(false);
+function PickerChip({ title, options, values, isMultiple, onChange }) {
   return (
-    <>
-      <Chip
-        label={selectionLabel ?? title}
-        aria-label={selectionLabel ? `${title}: ${selectionLabel}` : title}
-        isSelected={Boolean(selectionLabel)}
-        trailingIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <PickerSheet title={title} onClose={() => setIsOpen(false)} {...pickerProps} />}
-    </>
-  );
-}
-
-function formatSelection(filter, options, values) {
-  if (values.length === 0) return null;
-  const onlyOption = values.length === 1 && options.find(({ value }) => value === values[0]);
-  return onlyOption ? onlyOption.label : `${filter.title} · ${values.length}`;
-}
-
-function ListFilterChip({ filter, rows, values, onChange }) {
-  const options = useMemo(() => listFilterOptions(filter, rows), [filter, rows]);
-  return (
-    <PickerChip
-      isMultiple
-      title={filter.title}
-      selectionLabel={formatSelection(filter, options, values)}
-      options={options}
-      selectedValues={values}
-      onChange={onChange}
+    <FilterChip
+      title={title}
+      selectionLabel={formatSelection(title, options, values)}
+      onClear={() => onChange([])}
+      renderSheet={(closeSheet) => (
+        <PickerSheet
+          title={title}
+          options={options}
+          selectedValues={values}
+          isMultiple={isMultiple}
+          onChange={onChange}
+          onClose={closeSheet}
+        />
+      )}
     />
   );
+}
+
+function ListFilterChip({ filter, rows, ...props }) {
+  const options = useMemo(() => listFilterOptions(filter, rows), [filter, rows]);
+  return <PickerChip isMultiple title={filter.title} options={options} {...props} />;
 }
 
 /** The filter chips of My Bars. `rows` is the whole collection, which supplies the options. */
@@ -75,10 +64,9 @@ export function CollectionFilters({ rows, filters, onChange }) {
       ))}
       <PickerChip
         title="Rating"
-        selectionLabel={minRating && RATING_OPTIONS.find(({ value }) => value === minRating)?.label}
         options={RATING_OPTIONS}
-        selectedValues={[minRating]}
-        onChange={([value]) => changeFilter('minRating', value)}
+        values={minRating === null ? [] : [minRating]}
+        onChange={([value]) => changeFilter('minRating', value ?? null)}
       />
       <Chip
         label="Would buy again"
