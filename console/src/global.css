@@ -3,6 +3,11 @@
   --border: 1px solid var(--mantine-color-default-border);
 }
 
+html {
+  /* Keeps a focused field clear of the sticky header and action bar. */
+  scroll-padding-block: 88px;
+}
+
 body {
   overflow-wrap: anywhere;
 }
@@ -42,4 +47,10 @@ body {
 .mantine-Kbd-root {
   font-family: inherit;
   font-weight: 500;
+}
+
+.mantine-Button-root .mantine-Kbd-root {
+  border: 0;
+  background: color-mix(in srgb, currentColor 14%, transparent);
+  color: inherit;
 }

@@ -29,6 +29,7 @@ export const theme = createTheme({
       defaultProps: {
         radius: 'lg',
         padding: 'lg',
+        yOffset: '12vh',
         overlayProps: { backgroundOpacity: 0.45 },
         closeButtonProps: { 'aria-label': 'Close' },
       },

@@ -40,26 +40,37 @@ export function WrapperDrawing({ bar, design: { pattern, palette }, height }) {
   );
 }
 
-/** The bar's photo on a tile; the app's drawn wrapper if it has none or the photo fails. */
-export function WrapperImage({ bar, width = 44, height = 52, fit = 'cover', radius = 8 }) {
+/**
+ * The bar's photo on a tile; the app's drawn wrapper if it has none or the photo fails. With
+ * `fitsPhoto`, the tile takes the height of the whole photo.
+ */
+export function WrapperImage({
+  bar,
+  width = 44,
+  height = 52,
+  fit = 'cover',
+  radius = 8,
+  fitsPhoto,
+}) {
   const [failedUrl, setFailedUrl] = useState(null);
+  const hasPhoto = bar.imageUrl && bar.imageUrl !== failedUrl;
   const design = getWrapperDesign(bar);
   const tileColor = `color-mix(in srgb, ${design.palette.base} 14%, var(--mantine-color-body))`;
   return (
     <Center
       w={width}
-      h={height}
+      h={hasPhoto && fitsPhoto ? 'auto' : height}
       flex="none"
       bg={tileColor}
       style={{ borderRadius: radius, overflow: 'hidden' }}
     >
-      {bar.imageUrl && bar.imageUrl !== failedUrl ? (
+      {hasPhoto ? (
         <Image
           src={bar.imageUrl}
           alt=""
           h="100%"
+          mah="70vh"
           fit={fit}
-          loading="lazy"
           onError={() => setFailedUrl(bar.imageUrl)}
         />
       ) : (

@@ -18,6 +18,11 @@ function formatNutrition(nutrition) {
   );
 }
 
+/** The path of an uploaded photo is a random id, which tells a curator nothing. */
+function formatImageUrl(url) {
+  return /\/photos\/\w+\.jpg$/.test(url) ? 'A contributor’s photo' : url;
+}
+
 function createListFormatter(formatItem, separator = ', ') {
   return (items) => items.map(formatItem).join(separator);
 }
@@ -40,7 +45,7 @@ const FACTS = {
     label: 'Awards',
     format: createListFormatter(({ level, name, year }) => `${level}, ${name} ${year}`, '; '),
   },
-  imageUrl: { label: 'Photo', format: (url) => new URL(url).pathname.split('/').at(-1) || url },
+  imageUrl: { label: 'Photo', format: formatImageUrl },
   expertTasting: {
     label: 'Expert tasting',
     format: ({ rating, publisher, year }) => joinDetails([`${rating} of 5`, publisher, year]),

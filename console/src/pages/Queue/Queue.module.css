@@ -35,6 +35,7 @@
   display: flex;
   flex-direction: column;
   overflow-y: auto;
+  scroll-padding-bottom: 88px;
   container-type: inline-size;
 }
 

@@ -27,7 +27,14 @@ export function SubmissionPhoto({ bar, form, isEditable }) {
   return (
     <Stack component="section" aria-label="Wrapper photo" gap="sm">
       <Box opacity={isWithheld ? 0.35 : 1}>
-        <WrapperImage bar={bar} width="100%" height={PHOTO_HEIGHT} fit="contain" radius={16} />
+        <WrapperImage
+          bar={bar}
+          width="100%"
+          height={PHOTO_HEIGHT}
+          fit="contain"
+          fitsPhoto
+          radius={16}
+        />
       </Box>
       {bar.imageUrl ? (
         <PhotoControls imageUrl={bar.imageUrl} form={form} isEditable={isEditable} />
