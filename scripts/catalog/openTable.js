@@ -48,7 +48,7 @@ async function* readUnquotedRows(filePath, { delimiter, requiredText }) {
 async function readHeaderCandidates(filePath) {
   const candidates = [];
   for (const delimiter of DELIMITERS) {
-    const csvOptions = { delimiter, quote: false };
+    const csvOptions = { delimiter, quote: false, to_line: MAX_HEADER_LINE_NUMBER };
     for await (const { cells, lineNumber } of readQuotedRows(filePath, csvOptions)) {
       const columns = cells.map((cell) => splitWords(cell).join('_'));
       candidates.push({ delimiter, lineNumber, columns });
