@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppButton } from '../../components/AppButton.js';
+import { AppText } from '../../components/AppText.js';
+import { DiscardGuard } from '../../components/DiscardGuard.js';
+import { Notice } from '../../components/Notice.js';
+import { Screen } from '../../components/Screen.js';
+import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { ScreenScrollView } from '../../components/ScreenScrollView.js';
+import { useAppStore } from '../../hooks/useRuntime.js';
+import { SPACING } from '../../theme.js';
+import { DiscardDraftButton } from '../Submissions/DiscardDraftButton.js';
+import { BarFormFields } from './BarFormFields.js';
+import { SubmitStatus } from './SubmitStatus.js';
+import { useBarForm } from './useBarForm.js';
+import { useBarSubmission } from './useBarSubmission.js';
+import { useDraftExit } from './useDraftExit.js';
+
+/** Route params: `barcode` and `name` prefill the form; `submissionId` edits a draft or submission. */
+export function AddBarScreen({ navigation, route }) {
+  const { form, draftId, reviewNote } = useBarForm(route.params);
+  const { submit, isUnchanged } = useBarSubmission(form, draftId);
+  const hasDraft = useAppStore('submission', (state) => draftId in state.drafts);
+  const isSending = useAppStore('submission', (state) => draftId in state.progressById);
+  const isUnsaved = useAppStore('submission', (state) => state.unsavedIds.includes(draftId));
+  const discardDraft = useAppStore('submission', (state) => state.discardDraft);
+  const hasNoDraftRef = useDraftExit(draftId);
+
+  return (
+    <Screen>
+      <ScreenHeader title={route.params?.submissionId ? 'Edit your bar' : 'Add a bar'} isModal>
+        <AppButton isCompact label="Submit" isLoading={isSending} onPress={submit} />
+      </ScreenHeader>
+      <SubmitStatus
+        control={form.control}
+        draftId={draftId}
+        isUnchanged={isUnchanged}
+        onRetry={submit}
+      />
+      <ScreenScrollView>
+        {Boolean(reviewNote) && <Notice icon="comment-text-outline" message={reviewNote} />}
+        <View style={[styles.fields, isSending && styles.locked]}>
+          <BarFormFields
+            form={form}
+            draftId={draftId}
+            isLocked={isSending}
+            onLinked={() => discardDraft(draftId)}
+          />
+          <AppText variant="bodySmall" tone="onSurfaceVariant">
+            You can rate your bar straight away. Once a curator has checked it, everyone can see it
+            and its photo, without your name.
+          </AppText>
+          {hasDraft && (
+            <DiscardDraftButton draftId={draftId} onDiscarded={() => navigation.goBack()} />
+          )}
+        </View>
+      </ScreenScrollView>
+      <DiscardGuard
+        isDirty={isUnsaved}
+        isSavedRef={hasNoDraftRef}
+        message="Your phone's storage is full, so this draft can't be kept."
+        onDiscard={() => discardDraft(draftId)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.xl },
+  locked: { opacity: 0.5, pointerEvents: 'none' },
+});

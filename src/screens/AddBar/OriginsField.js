@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { ORIGIN_REGIONS_BY_COUNTRY } from '../../../functions/shared/origins.js';
+import { Chip } from '../../components/Chip.js';
+import { PickerSheet } from '../../components/PickerSheet.js';
+import { formatOrigin } from '../../domain/formatText.js';
+import { ChipField } from './ChipField.js';
+
+/** The list is bundled, so origins can be chosen without a connection. */
+const ORIGINS = Object.entries(ORIGIN_REGIONS_BY_COUNTRY).flatMap(([country, regions]) =>
+  [null, ...regions].map((region) => ({ country, region })),
+);
+const OPTIONS = ORIGINS.map(formatOrigin).map((label) => ({ value: label, label }));
+
+export function OriginsField({ control }) {
+  const { field, fieldState } = useController({ control, name: 'origins' });
+  const { value: origins, onChange } = field;
+  const [isPicking, setIsPicking] = useState(false);
+  const selectedLabels = origins.map(formatOrigin);
+
+  function selectLabels(labels) {
+    const candidates = [...origins, ...ORIGINS];
+    onChange(labels.map((label) => candidates.find((origin) => formatOrigin(origin) === label)));
+  }
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPicking(true);
+  }
+
+  return (
+    <>
+      <ChipField label="Cacao origins" error={fieldState.error?.message}>
+        {selectedLabels.map((label) => (
+          <Chip
+            key={label}
+            label={label}
+            aria-label={`Remove ${label}`}
+            trailingIcon="close"
+            isSelected
+            onPress={() => selectLabels(selectedLabels.filter((other) => other !== label))}
+          />
+        ))}
+        <Chip label="Add origin" icon="plus" onPress={openPicker} />
+      </ChipField>
+      {isPicking && (
+        <PickerSheet
+          title="Cacao origins"
+          options={OPTIONS}
+          selectedValues={selectedLabels}
+          isMultiple
+          onChange={selectLabels}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/durations.js';
+import { postSubmissionDraft } from '../../data/postSubmissionDraft.js';
+
+/** Sending the same request again cannot succeed after one of these. */
+const REFUSAL_CODES = ['invalid_argument', 'payload_too_large', 'not_found', 'conflict'];
+const MIN_RETRY_DELAY_MS = 15 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
+
+function createFailure(code, { fields = {}, existingBar = null } = {}) {
+  return { code, fields: Object.keys(fields), existingBar };
+}
+
+/** Sends drafts, and retries the queued ones that no form has open. */
+export function createDraftSender(runtime, { store, repository, mediaStore }) {
+  const { api, queryClient, stores } = runtime;
+  const attemptsById = new Map();
+  const openDraftIds = new Set();
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let retryTimer;
+  let isStopped = false;
+
+  function setProgress(draftId, progress) {
+    const { [draftId]: previousProgress, ...others } = store.getState().progressById;
+    store.setState({ progressById: progress ? { ...others, [draftId]: progress } : others });
+  }
+
+  async function requestOutcome(draft, userId) {
+    try {
+      const { submission, existingBar } = await postSubmissionDraft({ api, mediaStore }, draft, {
+        userId,
+        onProgress: (uploadFraction) => setProgress(draft.id, { uploadFraction }),
+        onUploaded(photoUrl) {
+          setProgress(draft.id, { uploadFraction: null });
+          return repository.patchDraft(draft.id, { photoUrl });
+        },
+      });
+      if (submission) return { status: 'sent', submission };
+      return { status: 'refused', failure: createFailure('duplicate', { existingBar }) };
+    } catch (error) {
+      const status = REFUSAL_CODES.includes(error.code) ? 'refused' : 'queued';
+      return { status, failure: createFailure(error.code ?? 'internal', error.details) };
+    }
+  }
+
+  async function recordSubmission(draftId, submission) {
+    const others = (store.getState().submissions ?? []).filter(({ id }) => id !== submission.id);
+    queryClient.invalidateQueries({ queryKey: ['listSubmissions'] });
+    queryClient.invalidateQueries({ queryKey: ['getBar', { barId: submission.barId }] });
+    await Promise.all([
+      repository.putSubmissions([submission, ...others]),
+      repository.removeDraft(draftId),
+    ]);
+  }
+
+  async function attemptSend(draft) {
+    const { userId } = store.getState();
+    setProgress(draft.id, { uploadFraction: null });
+    const outcome = await requestOutcome(draft, userId);
+    // After a sign-out the draft stays queued in its account, and the repeated request is harmless.
+    if (!isStopped && store.getState().userId === userId) {
+      const { status, submission, failure } = outcome;
+      if (submission) await recordSubmission(draft.id, submission);
+      else await repository.patchDraft(draft.id, { failure, isQueued: status === 'queued' });
+    }
+    setProgress(draft.id, null);
+    return outcome;
+  }
+
+  /** Resolves to `{ status: 'sent', submission }` or `{ status: 'queued' | 'refused', failure }`. */
+  function sendDraft(draft) {
+    if (!attemptsById.has(draft.id)) {
+      const attempt = attemptSend(draft).finally(() => {
+        attemptsById.delete(draft.id);
+        scheduleRetry();
+      });
+      attemptsById.set(draft.id, attempt);
+    }
+    return attemptsById.get(draft.id);
+  }
+
+  function listSendableIds() {
+    const { userId, drafts } = store.getState();
+    if (isStopped || userId === null || !stores.connectivity.getState().isOnline) return [];
+    return Object.keys(drafts).filter((id) => drafts[id].isQueued && !openDraftIds.has(id));
+  }
+
+  async function sendQueuedDrafts() {
+    for (const draftId of listSendableIds()) {
+      // The user can open, edit or discard a draft while an earlier one is being sent.
+      if (listSendableIds().includes(draftId)) await sendDraft(store.getState().drafts[draftId]);
+    }
+  }
+
+  function scheduleRetry() {
+    clearTimeout(retryTimer);
+    if (listSendableIds().length === 0) {
+      retryDelayMs = MIN_RETRY_DELAY_MS;
+      return;
+    }
+    retryTimer = setTimeout(() => {
+      retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+      sendQueuedDrafts();
+    }, retryDelayMs);
+  }
+
+  /** Excludes a draft from background sending until the returned function is called. */
+  function holdDraft(draftId) {
+    openDraftIds.add(draftId);
+    return () => {
+      openDraftIds.delete(draftId);
+      scheduleRetry();
+    };
+  }
+
+  runtime.onStop(() => {
+    isStopped = true;
+    clearTimeout(retryTimer);
+  });
+  return { sendDraft, sendQueuedDrafts, holdDraft };
+}
