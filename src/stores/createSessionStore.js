@@ -13,7 +13,7 @@ export const selectUserId = (state) => state.user?.id ?? null;
  * `pendingAction`, which a guest started and the sign-in prompt resumes.
  */
 export async function createSessionStore({ services, api, stores, getAccountStorage, onStop }) {
-  const { auth, secureStorage } = services;
+  const { auth, files, secureStorage } = services;
   let firebaseUser = null;
   let pendingTransitionCount = 0;
 
@@ -23,6 +23,7 @@ export async function createSessionStore({ services, api, stores, getAccountStor
     if (shallow(user, store.getState().user)) return;
     store.setState({ user, hasSessionEnded });
     writeStoredUser(secureStorage, user).catch(console.warn);
+    if (!user) files.removeExports().catch(console.warn);
   }
 
   function handleAuthChange() {
