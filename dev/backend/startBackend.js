@@ -8,9 +8,12 @@ import { startEmulators } from './startEmulators.js';
 
 /**
  * Starts the emulators and the mail server with fresh data, and returns the backend's services.
- * Without `catalogDirectory` the catalog is the invented sample.
+ * Without `catalogDirectory` the catalog is the invented sample, of `barCount` bars if given.
  */
-export async function startBackend(onExit, { catalogDirectory, printsMail = false } = {}) {
+export async function startBackend(
+  onExit,
+  { catalogDirectory, barCount, printsMail = false } = {},
+) {
   const { expo: _expoPort, console: _consolePort, ...backendPorts } = getPorts();
   assertEmulatorProgramsInstalled();
   await assertPortsFree(backendPorts);
@@ -20,7 +23,7 @@ export async function startBackend(onExit, { catalogDirectory, printsMail = fals
   await startEmulators(onExit);
 
   const services = connectToEmulators();
-  await seedCatalog(services, { catalogDirectory });
+  await seedCatalog(services, { catalogDirectory, barCount });
   await seedTestLogins(services);
   return services;
 }

@@ -3,7 +3,6 @@ import cors from 'cors';
 import express from 'express';
 
 import { createBillingRouter } from './billing/createBillingRouter.js';
-import { calls } from './calls.js';
 import { createConsoleRouter } from './curation/createConsoleRouter.js';
 import { ApiError } from './http/ApiError.js';
 import { createCallHandler } from './http/createCallHandler.js';
@@ -15,7 +14,7 @@ const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 const COMPRESSION_THRESHOLD_BYTES = 16 * 1024;
 
 /** Returns the Express app of the `api` function. The Functions runtime parses request bodies. */
-export function createApiApp(services) {
+export function createApiApp(services, calls) {
   const app = express();
   app.disable('x-powered-by');
   app.disable('etag');

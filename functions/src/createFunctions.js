@@ -3,6 +3,7 @@ import { onInit } from 'firebase-functions/v2/core';
 import { onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
+import { calls } from './calls.js';
 import { createApiApp } from './createApiApp.js';
 import { createServices } from './createServices.js';
 import { runMaintenance } from './runMaintenance.js';
@@ -18,7 +19,7 @@ export function createFunctions({ createAdapters, secrets = [] }) {
 
   onInit(() => {
     services = createServices(initializeApp(), createAdapters());
-    app = createApiApp(services);
+    app = createApiApp(services, calls);
   });
 
   return {
