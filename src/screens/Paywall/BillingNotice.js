@@ -32,8 +32,12 @@ const NOTICES_BY_STATUS = {
   unreachable: UNREACHABLE_NOTICE,
 };
 
-/** Explains a status of the entitlement store. Success and cancellation need no notice. */
+/** Success and cancellation need no notice. */
+export function hasBillingNotice(status) {
+  return status in NOTICES_BY_STATUS;
+}
+
+/** Explains a status of the entitlement store. */
 export function BillingNotice({ status, style }) {
-  const notice = NOTICES_BY_STATUS[status];
-  return notice ? <Notice {...notice} style={style} /> : null;
+  return hasBillingNotice(status) && <Notice {...NOTICES_BY_STATUS[status]} style={style} />;
 }

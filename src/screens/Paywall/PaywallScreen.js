@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '../../components/AppButton.js';
@@ -10,8 +10,8 @@ import { useOpenTab } from '../../hooks/useOpenTab.js';
 import { useRuntime, useServices } from '../../hooks/useRuntime.js';
 import { useViewer } from '../../hooks/useViewer.js';
 import { subscribeToValue } from '../../stores/subscribeToValue.js';
-import { GUTTER, SPACING } from '../../theme.js';
-import { BillingNotice } from './BillingNotice.js';
+import { SPACING } from '../../theme.js';
+import { BillingNotice, hasBillingNotice } from './BillingNotice.js';
 import { PlanPicker } from './PlanPicker.js';
 import { PremiumCard } from './PremiumCard.js';
 import { PremiumPitch } from './PremiumPitch.js';
@@ -65,7 +65,13 @@ export function PaywallScreen({ navigation, route }) {
   const reason = route.params?.reason;
   const { isPremium } = useViewer();
   const actions = useBillingActions();
+  const hasNotice = !isPremium && hasBillingNotice(actions.status);
+  const scrollViewRef = useRef(null);
   useCloseOnUpgrade(navigation);
+
+  useEffect(() => {
+    if (hasNotice) scrollViewRef.current.scrollTo({ y: 0 });
+  }, [hasNotice]);
 
   return (
     <Screen isModal>
@@ -81,10 +87,9 @@ export function PaywallScreen({ navigation, route }) {
           />
         )}
       </ScreenHeader>
-      {/* Outside the scroll view, so that it shows wherever the pressed button is. */}
-      <BillingNotice status={actions.status} style={styles.notice} />
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <PremiumPitch reason={isPremium ? 'active' : reason} />
+      <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+        {hasNotice && <BillingNotice status={actions.status} />}
+        <PremiumPitch reason={isPremium ? 'active' : reason} isCompact={hasNotice} />
         <View>
           {isPremium ? <PremiumCard /> : <PlanPicker actions={actions} />}
           <FooterLinks offersSearch={reason === 'scanLimit' && !isPremium} />
@@ -95,8 +100,7 @@ export function PaywallScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: GUTTER.detail, marginBottom: SPACING.sm },
-  content: { gap: SPACING.lg, paddingTop: 0 },
+  content: { paddingTop: 0 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  link: { paddingHorizontal: SPACING.md },
+  link: { maxWidth: '100%', paddingHorizontal: SPACING.md },
 });

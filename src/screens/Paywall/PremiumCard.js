@@ -11,6 +11,7 @@ import { ListItem } from '../../components/ListItem.js';
 import { Notice } from '../../components/Notice.js';
 import { ROUTES } from '../../constants/routes.js';
 import { formatDate } from '../../domain/formatText.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useAppStore, useServices } from '../../hooks/useRuntime.js';
 import { RADIUS, SPACING } from '../../theme.js';
 import { BillingNotice } from './BillingNotice.js';
@@ -27,16 +28,19 @@ function describeFreePlan(entitlement) {
 
 function PlanSummary({ isPremium, entitlement }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const backgroundColor = isPremium ? colors.primary : colors.primaryContainer;
   return (
     <View style={styles.summary}>
-      <View style={[styles.emblem, { backgroundColor }]}>
-        <Icon
-          name={isPremium ? 'crown' : 'crown-outline'}
-          size={24}
-          tone={isPremium ? 'onPrimary' : 'primary'}
-        />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.emblem, { backgroundColor }]}>
+          <Icon
+            name={isPremium ? 'crown' : 'crown-outline'}
+            size={24}
+            tone={isPremium ? 'onPrimary' : 'primary'}
+          />
+        </View>
+      )}
       <View style={styles.summaryTexts}>
         <AppText role="heading" variant="titleLarge">
           {isPremium ? 'Premium' : 'Free plan'}

@@ -4,6 +4,7 @@ import { FREE_SCAN_LIMIT, PREMIUM_SCAN_LIMIT } from '../../../functions/shared/l
 import { AppText } from '../../components/AppText.js';
 import { Icon } from '../../components/Icon.js';
 import { WrapperFan } from '../../components/wrapper/WrapperFan.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { SPACING } from '../../theme.js';
 
 const FAN_HEIGHT = 108;
@@ -11,7 +12,7 @@ const FAN_HEIGHT = 108;
 const HEADLINES_BY_REASON = {
   scanLimit: {
     title: `That's today's ${FREE_SCAN_LIMIT} free scans`,
-    subtitle: "Upgrade and we'll open the bar you just scanned.",
+    subtitle: "Upgrade and we'll open the bar you scanned.",
   },
   detail: {
     title: 'Taste more in every bar',
@@ -32,12 +33,13 @@ const BENEFITS = [
   { icon: 'compare-horizontal', text: 'Search by flavor and compare bars' },
 ];
 
-export function PremiumPitch({ reason }) {
+export function PremiumPitch({ reason, isCompact }) {
   const { title, subtitle } = HEADLINES_BY_REASON[reason] ?? DEFAULT_HEADLINE;
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.pitch}>
       <View style={styles.headline}>
-        <WrapperFan height={FAN_HEIGHT} />
+        {!isCompact && !isLargeText && <WrapperFan height={FAN_HEIGHT} />}
         <AppText role="heading" variant="headlineMedium" isCentered>
           {title}
         </AppText>
@@ -58,7 +60,7 @@ export function PremiumPitch({ reason }) {
 }
 
 const styles = StyleSheet.create({
-  pitch: { gap: SPACING.lg },
+  pitch: { gap: SPACING.xl },
   headline: { gap: SPACING.xs },
   benefits: { gap: SPACING.sm - 2, paddingHorizontal: SPACING.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import fc from 'fast-check';
+
 import { createAppStoreSigner } from '../../../../dev/billing/createAppStoreSigner.js';
 import { createFakeReceipt } from '../../../../dev/billing/fakeReceipts.js';
 import { createApiCaller } from '../../../../dev/testing/createApiCaller.js';
@@ -159,7 +161,7 @@ describe('an App Store notification', () => {
     expect((await readEntitlement()).isPremium).toBe(false);
   });
 
-  it('makes a transaction that was signed before the refund worthless', async () => {
+  it('invalidates a transaction that was signed before the refund', async () => {
     await sendNotification('REFUND', REFUND);
 
     expect((await sendToken(signTransaction())).results).toEqual([{ status: 'inactive' }]);
@@ -186,17 +188,42 @@ describe('an App Store notification', () => {
     expect((await readEntitlement()).isPremium).toBe(true);
   });
 
+  it('gives the same entitlement in any order of delivery', async () => {
+    const history = [
+      { signedDate: getDayMs(0) },
+      { ...SECOND_PERIOD, signedDate: getDayMs(30) },
+      { ...SECOND_PERIOD, signedDate: getDayMs(31), revocationDate: getDayMs(31) },
+      { ...SECOND_PERIOD, signedDate: getDayMs(32) },
+      { signedDate: getDayMs(33), revocationDate: getDayMs(33) },
+    ];
+    nowMs = getDayMs(35);
+
+    async function expectSecondPeriod(transactions) {
+      originalTransactionId = randomUUID();
+      guest = createApiCaller({ apiUrl: server.apiUrl });
+      for (const transaction of transactions) await sendNotification('REFUND', { transaction });
+      const { entitlement } = await sendToken(signTransaction());
+      expect(entitlement.premiumUntil).toBe('2027-03-02T00:00:00.000Z');
+    }
+
+    const orders = fc.shuffledSubarray(history, { minLength: history.length });
+    await fc.assert(fc.asyncProperty(orders, expectSecondPeriod), { numRuns: 6 });
+  });
+
   it.each([
     ['from Sandbox', 200, { environment: 'Sandbox', appAppleId: undefined }],
     ['without a transaction', 200, { signedTransactionInfo: undefined }],
     ['of another app', 400, { bundleId: 'test.other' }],
     ['with an unsigned transaction', 400, { signedTransactionInfo: 'a.b.c' }],
-  ])('%s gets status %d and leaves the purchase alone', async (description, status, data) => {
-    await sendToken(signTransaction());
+  ])(
+    '%s gets status %d and leaves the Production purchase unchanged',
+    async (description, status, data) => {
+      await sendToken(signTransaction());
 
-    expect((await sendNotification('REFUND', { ...REFUND, data })).status).toBe(status);
-    expect((await readEntitlement()).isPremium).toBe(true);
-  });
+      expect((await sendNotification('REFUND', { ...REFUND, data })).status).toBe(status);
+      expect((await readEntitlement()).isPremium).toBe(true);
+    },
+  );
 });
 
 describe('the production adapters', () => {

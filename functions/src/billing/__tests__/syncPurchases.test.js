@@ -8,7 +8,6 @@ import { grantPremium } from '../../../../dev/testing/grantPremium.js';
 import { startApiServer } from '../../../../dev/testing/startApiServer.js';
 import { DAY_MS } from '../../../shared/durations.js';
 import { MAX_DEVICE_COUNT } from '../linkPurchase.js';
-import { unlinkUserPurchases } from '../unlinkUserPurchases.js';
 
 jest.mock('firebase-functions/logger');
 
@@ -189,10 +188,11 @@ describe('accounts', () => {
     const owner = await createUser();
     await grantPremium(owner);
 
-    await unlinkUserPurchases(server.services, owner.userId);
+    await owner.call('deleteAccount');
 
     const device = await server.services.firestore.collection('devices').doc(owner.deviceId).get();
     expect(JSON.stringify(device.data())).not.toContain(owner.userId);
+    expect(await readUser(owner)).toBeUndefined();
     expect(await hasPremium(createGuest(owner))).toBe(true);
     expect(await hasPremium(await createUser(owner))).toBe(true);
   });
