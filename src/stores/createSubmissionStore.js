@@ -57,6 +57,7 @@ function createActions({ api, services }, { store, repository, sender, mediaStor
       const draft = createDraft(services.createUuid(), { values, linkedBar: bar });
       const outcome = await queueAndSend(draft);
       if (outcome.status === 'refused') await repository.removeDraft(draft.id);
+      if (outcome.status === 'queued') sender.sendQueuedDrafts();
       return outcome;
     },
 

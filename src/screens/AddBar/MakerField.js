@@ -7,7 +7,7 @@ import { Chip } from '../../components/Chip.js';
 import { ChipRow } from '../../components/ChipRow.js';
 import { TextField } from '../../components/TextField.js';
 import { joinDetails } from '../../domain/formatText.js';
-import { useApiQuery } from '../../hooks/useApiQuery.js';
+import { useMakers } from '../../hooks/useDirectories.js';
 import { SPACING } from '../../theme.js';
 
 const MAX_SUGGESTION_COUNT = 4;
@@ -18,13 +18,13 @@ function toSearchText(name) {
 
 /** Returns the catalog's makers with the most bars first; undefined until they have loaded. */
 function useSearchableMakers() {
-  const { data } = useApiQuery('listMakers', {}, { isPublic: true });
+  const { entries: makers } = useMakers();
   return useMemo(
     () =>
-      data?.makers
-        .map((maker) => ({ ...maker, searchText: toSearchText(maker.name) }))
+      makers
+        ?.map((maker) => ({ ...maker, searchText: toSearchText(maker.name) }))
         .sort((first, second) => second.barCount - first.barCount),
-    [data],
+    [makers],
   );
 }
 

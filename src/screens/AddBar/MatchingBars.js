@@ -1,4 +1,3 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -7,7 +6,7 @@ import { parseBarcode } from '../../../functions/shared/barcode.js';
 import { MAX_QUERY_LENGTH } from '../../../functions/shared/limits.js';
 import { AppText } from '../../components/AppText.js';
 import { BarRow } from '../../components/BarRow.js';
-import { useApiQuery } from '../../hooks/useApiQuery.js';
+import { useBarSearch } from '../../hooks/useBarSearch.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { useOpenBar } from '../../hooks/useOpenBar.js';
 import { GUTTER, RADIUS, SPACING } from '../../theme.js';
@@ -17,19 +16,18 @@ const MIN_NAME_LENGTH = 3;
 const MAX_MATCH_COUNT = 3;
 const TYPING_DELAY_MS = 300;
 
-/** The matches are optional, so a failed search shows nothing. */
+/** The matches are optional, so a failed search or a match of only some words shows nothing. */
 function useMatchingBars({ name, makerId, makerName }) {
   const text = makerId ? name : `${makerName} ${name}`;
   const query = useDebouncedValue(
     name.trim().length >= MIN_NAME_LENGTH ? text.trim().slice(0, MAX_QUERY_LENGTH) : '',
     TYPING_DELAY_MS,
   );
-  const { data } = useApiQuery(
-    'searchBars',
+  const { bars, isPartialMatch } = useBarSearch(
     { query, makerIds: makerId && [makerId] },
-    { isPublic: true, enabled: query !== '', placeholderData: keepPreviousData },
+    { enabled: query !== '' },
   );
-  return query && data ? data.bars.slice(0, MAX_MATCH_COUNT) : [];
+  return query && bars && !isPartialMatch ? bars.slice(0, MAX_MATCH_COUNT) : [];
 }
 
 /** Listed bars that match what is typed. With a valid barcode, each offers "This is my bar". */

@@ -42,6 +42,7 @@ const signIn = ({ email, password }) =>
 const listServerSubmissions = async () => (await user.call('listSubmissions')).submissions;
 const listStoredKeys = () =>
   [...device.keyValueStorage.values.keys()].filter((key) => key.includes(draftId));
+const fetchStatus = async (url) => (await fetch(url, { method: 'HEAD' })).status;
 const waitForEmptyQueue = () => waitUntil(() => expect(getState().drafts).toEqual({}));
 
 describe('a draft', () => {
@@ -83,7 +84,7 @@ describe('a draft', () => {
     await getState().discardDraft(draftId);
 
     expect(listStoredKeys()).toEqual([]);
-    await waitUntil(async () => expect((await fetch(photoUrl)).status).toBe(404));
+    await waitUntil(async () => expect(await fetchStatus(photoUrl)).toBe(404));
   });
 });
 
@@ -128,7 +129,7 @@ describe('the submission queue', () => {
 
     const { submission } = await getState().submitDraft(draftId, VALUES);
 
-    expect((await fetch(submission.photoUrl)).status).toBe(200);
+    expect(await fetchStatus(submission.photoUrl)).toBe(200);
   });
 
   it('keeps a refused draft and sends the next one', async () => {

@@ -1,10 +1,8 @@
-import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/durations.js';
+import { createSyncScheduler } from '../../data/journal/createSyncScheduler.js';
 import { postSubmissionDraft } from '../../data/postSubmissionDraft.js';
 
 /** Sending the same request again cannot succeed after one of these. */
 const REFUSAL_CODES = ['invalid_argument', 'payload_too_large', 'not_found', 'conflict'];
-const MIN_RETRY_DELAY_MS = 15 * SECOND_MS;
-const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 
 function createFailure(code, { fields = {}, existingBar = null } = {}) {
   return { code, fields: Object.keys(fields), existingBar };
@@ -15,8 +13,7 @@ export function createDraftSender(runtime, { store, repository, mediaStore }) {
   const { api, queryClient, stores } = runtime;
   const attemptsById = new Map();
   const openDraftIds = new Set();
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
-  let retryTimer;
+  const scheduler = createSyncScheduler({ sync: sendQueuedDrafts, onSettled() {} });
   let isStopped = false;
 
   function setProgress(draftId, progress) {
@@ -69,10 +66,7 @@ export function createDraftSender(runtime, { store, repository, mediaStore }) {
   /** Resolves to `{ status: 'sent', submission }` or `{ status: 'queued' | 'refused', failure }`. */
   function sendDraft(draft) {
     if (!attemptsById.has(draft.id)) {
-      const attempt = attemptSend(draft).finally(() => {
-        attemptsById.delete(draft.id);
-        scheduleRetry();
-      });
+      const attempt = attemptSend(draft).finally(() => attemptsById.delete(draft.id));
       attemptsById.set(draft.id, attempt);
     }
     return attemptsById.get(draft.id);
@@ -84,23 +78,14 @@ export function createDraftSender(runtime, { store, repository, mediaStore }) {
     return Object.keys(drafts).filter((id) => drafts[id].isQueued && !openDraftIds.has(id));
   }
 
+  /** Rejects if a draft remains queued, so that the scheduler runs it again after a delay. */
   async function sendQueuedDrafts() {
     for (const draftId of listSendableIds()) {
       // The user can open, edit or discard a draft while an earlier one is being sent.
       if (listSendableIds().includes(draftId)) await sendDraft(store.getState().drafts[draftId]);
     }
-  }
-
-  function scheduleRetry() {
-    clearTimeout(retryTimer);
-    if (listSendableIds().length === 0) {
-      retryDelayMs = MIN_RETRY_DELAY_MS;
-      return;
-    }
-    retryTimer = setTimeout(() => {
-      retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
-      sendQueuedDrafts();
-    }, retryDelayMs);
+    const remainingCount = listSendableIds().length;
+    if (remainingCount > 0) throw new Error(`${remainingCount} drafts are still queued`);
   }
 
   /** Excludes a draft from background sending until the returned function is called. */
@@ -108,13 +93,13 @@ export function createDraftSender(runtime, { store, repository, mediaStore }) {
     openDraftIds.add(draftId);
     return () => {
       openDraftIds.delete(draftId);
-      scheduleRetry();
+      scheduler.requestSync();
     };
   }
 
   runtime.onStop(() => {
     isStopped = true;
-    clearTimeout(retryTimer);
+    scheduler.stop();
   });
-  return { sendDraft, sendQueuedDrafts, holdDraft };
+  return { sendDraft, sendQueuedDrafts: scheduler.requestSync, holdDraft };
 }
