@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BarRow, BarRowsSkeleton } from '../../components/BarRow.js';
 import { ErrorState } from '../../components/ErrorState.js';
@@ -54,6 +54,7 @@ export function BarResultList({
   emptyState,
   footer,
   unmatchedBarcode,
+  onBarcodeLinked,
   onOpenBar,
 }) {
   const { bars, error, hasNextPage } = results;
@@ -65,9 +66,7 @@ export function BarResultList({
       <>
         <BarRow bar={bar} onPress={onOpenBar ?? openBar} />
         {Boolean(unmatchedBarcode) && (
-          <View style={styles.rowAction}>
-            <LinkBarcodeButton key={bar.id} bar={bar} barcode={unmatchedBarcode} />
-          </View>
+          <LinkBarcodeButton bar={bar} barcode={unmatchedBarcode} onLinked={onBarcodeLinked} />
         )}
       </>
     );
@@ -107,5 +106,4 @@ export function BarResultList({
 
 const styles = StyleSheet.create({
   notice: { marginHorizontal: GUTTER.list, marginVertical: SPACING.xs },
-  rowAction: { alignItems: 'flex-end', paddingHorizontal: GUTTER.list, paddingBottom: SPACING.sm },
 });

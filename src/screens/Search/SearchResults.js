@@ -13,7 +13,7 @@ import { useAddBar } from './useAddBar.js';
 const TYPING_DELAY_MS = 150;
 
 /** The results of `search` (from `useSearchState`). `onUseResult` runs when the user opens one. */
-export function SearchResults({ search, header, unmatchedBarcode, onUseResult }) {
+export function SearchResults({ search, header, unmatchedBarcode, onBarcodeLinked, onUseResult }) {
   const { filters, hasFilters, sort } = search;
   const query = useDebouncedValue(search.query, TYPING_DELAY_MS);
   const results = useBarSearch({ ...filters, query, sort });
@@ -72,6 +72,7 @@ export function SearchResults({ search, header, unmatchedBarcode, onUseResult })
       emptyState={emptyState}
       footer={footer || null}
       unmatchedBarcode={unmatchedBarcode}
+      onBarcodeLinked={onBarcodeLinked}
       onOpenBar={openResult}
     />
   );

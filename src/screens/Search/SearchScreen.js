@@ -22,15 +22,13 @@ export function SearchScreen({ navigation, route }) {
   const recentSearches = useRecentSearches();
   const [areFiltersExpanded, setAreFiltersExpanded] = useState(false);
   const saveQuery = () => recentSearches.addQuery(search.query);
+  const dismissBarcode = () => navigation.setParams({ unmatchedBarcode: undefined });
 
   const barcodeNotice = Boolean(unmatchedBarcode) && (
     <Notice
       icon="barcode"
       message={`Find your bar, then link barcode ${unmatchedBarcode} to it.`}
-      action={{
-        label: 'Dismiss',
-        onPress: () => navigation.setParams({ unmatchedBarcode: undefined }),
-      }}
+      action={{ label: 'Dismiss', onPress: dismissBarcode }}
       style={styles.inset}
     />
   );
@@ -49,7 +47,14 @@ export function SearchScreen({ navigation, route }) {
       );
     }
     if (search.query !== '' || search.hasFilters) {
-      return <SearchResults search={search} onUseResult={saveQuery} {...contentProps} />;
+      return (
+        <SearchResults
+          search={search}
+          onBarcodeLinked={dismissBarcode}
+          onUseResult={saveQuery}
+          {...contentProps}
+        />
+      );
     }
     return (
       <BrowseEntries

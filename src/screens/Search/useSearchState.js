@@ -4,6 +4,8 @@ import { formatCocoaRange } from '../../domain/cocoaRanges.js';
 import { useViewer } from '../../hooks/useViewer.js';
 
 const NO_FILTERS = { originIds: [], makerIds: [], flavorTags: [] };
+/** Prefix matching starts at two letters, so searching for one would flash the empty state. */
+const FIRST_KEYSTROKE_PATTERN = /^[a-z\d]$/i;
 
 function hasAnyFilter({ type, originIds, makerIds, flavorTags, ...cocoaRange }) {
   const selectedCount = originIds.length + makerIds.length + flavorTags.length;
@@ -17,7 +19,7 @@ export function useSearchState() {
   const [chosenFilters, setChosenFilters] = useState(NO_FILTERS);
   const [chosenSort, setSort] = useState('relevance');
 
-  const query = text.trim();
+  const query = FIRST_KEYSTROKE_PATTERN.test(text.trim()) ? '' : text.trim();
   // Premium can expire while a flavor is selected.
   const filters = isPremium ? chosenFilters : { ...chosenFilters, flavorTags: [] };
   return {
