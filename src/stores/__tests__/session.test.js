@@ -1,5 +1,6 @@
 import { signInWithEmailAndPassword } from 'firebase/auth';
 
+import { createApiCaller } from '../../../dev/testing/createApiCaller.js';
 import { createTestDevice } from '../../../dev/testing/createTestDevice.js';
 import { createTestServices } from '../../../dev/testing/createTestServices.js';
 import { createTestUser } from '../../../dev/testing/createTestUser.js';
@@ -84,7 +85,8 @@ describe('after a restart', () => {
 
     fetchSpy.mockClear().mockImplementation(realFetch);
 
-    expect((await runtime.api.call('getAccount')).account.id).toBe(user.userId);
+    const caller = createApiCaller(await getSession().getCredentials());
+    expect((await caller.call('getAccount')).account.id).toBe(user.userId);
     expect(fetchSpy).toHaveBeenCalledWith(expect.stringContaining('/v1/token'), expect.anything());
   });
 

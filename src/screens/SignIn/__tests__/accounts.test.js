@@ -10,8 +10,10 @@ import {
   createRandomEmail,
   createRandomPhoneNumber,
 } from '../../../../dev/testing/createRandomRecipient.js';
+import { createTasting } from '../../../../dev/testing/createTasting.js';
 import { createTestDevice } from '../../../../dev/testing/createTestDevice.js';
 import { createTestUser, fetchIdToken } from '../../../../dev/testing/createTestUser.js';
+import { grantPremium } from '../../../../dev/testing/grantPremium.js';
 import { enterText, pressControl, renderApp } from '../../../../dev/testing/renderApp.js';
 import { scanBarcode } from '../../../../dev/testing/scanBarcode.js';
 import { signInThroughPrompt } from '../../../../dev/testing/signInThroughPrompt.js';
@@ -92,8 +94,8 @@ describe('signing in', () => {
     await pressControl('Forgot password?');
     await screen.findByText(/a link to reset its password/);
 
-    await openEmailedLink(email, 'PASSWORD_RESET', '-changed');
-    await enterText('Password', 'NEW_PASSWORD_HERE-changed');
+    await openEmailedLink(email, 'PASSWORD_RESET', '&newPassword=new-password');
+    await enterText('Password', 'new-password');
     await pressControl('Sign in');
 
     await expectSignedInAs(email);
@@ -174,9 +176,9 @@ describe('signing in', () => {
 
   it('can be cancelled when it is slow', async () => {
     const { device, services } = await openPrompt();
-    await enterText('6-digit code', (await requestEmailCode(createRandomEmail())).slice(0, 5));
+    const code = await requestEmailCode(createRandomEmail());
     device.httpFaults.setFault('noAnswer');
-    await enterText('6-digit code', '123456');
+    await enterText('6-digit code', code);
     await screen.findByText('Still working…');
 
     await pressControl('Cancel');
@@ -197,6 +199,41 @@ describe('the sign-in prompt', () => {
     await signInThroughPrompt(await createTestUser());
 
     expect(await screen.findByDisplayValue(barcode)).toBeOnTheScreen();
+  });
+});
+
+describe('switching accounts', () => {
+  it('shows nothing of the first account', async () => {
+    const [firstUser, secondUser] = await Promise.all([createTestUser(), createTestUser()]);
+    await firstUser.call('saveTasting', { tasting: createTasting({ note: 'First note' }) });
+    await firstUser.call('submitBar', {
+      submissionId: randomUUID(),
+      name: 'First bar',
+      type: 'dark',
+    });
+    await grantPremium(firstUser);
+    await renderApp({ user: firstUser, path: 'my-bars' });
+    await pressControl(/Sambirano Valley/);
+    await screen.findByText('First note');
+    await pressControl('Back');
+    await pressControl('Submissions', 'tab');
+    await screen.findByText('First bar');
+    await pressControl('Profile tab');
+    await screen.findByText('0/100');
+
+    await signOut();
+    await pressControl('Sign in');
+    await signInThroughPrompt(secondUser);
+    await expectSignedInAs(secondUser.email);
+
+    expect(screen.getByText('0/5')).toBeOnTheScreen();
+    await pressControl('My Bars tab');
+    await pressControl('Submissions', 'tab');
+    await screen.findByText("Found a bar we don't know?");
+    await pressControl('All', 'tab');
+    await screen.findByText('Scan or search to start your collection.');
+    const firstUserTexts = new RegExp(`First note|First bar|${firstUser.email}`);
+    expect(screen.queryByText(firstUserTexts, { includeHiddenElements: true })).toBeNull();
   });
 });
 
