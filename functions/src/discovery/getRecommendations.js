@@ -1,4 +1,5 @@
 import { toBarSummary } from '../../shared/barSummary.js';
+import { buildHomeShelves } from '../catalog/buildHomeShelves.js';
 import { getRecordCollection } from '../journal/journalRepository.js';
 import { buildTasteModel } from './buildTasteModel.js';
 import {
@@ -12,6 +13,8 @@ export const MAX_MODEL_TASTING_COUNT = 200;
 /** Firestore accepts at most 30 values in an `in` filter. */
 const MAX_FILTER_VALUE_COUNT = 30;
 const PARALLEL_QUERY_COUNT = 2;
+/** A smaller catalog has too few good bars to fill two different shelves. */
+const MIN_DISTINCT_SHELF_BAR_COUNT = 100;
 
 /** A tombstone has neither `createdAt` nor `barId`, so no query in this file returns one. */
 async function readLatestTastings(firestore, userId) {
@@ -51,14 +54,21 @@ async function selectUntastedBars(firestore, userId, rankedBars, tasteModel) {
   return selectedBars;
 }
 
+/** Without tastings the list would repeat the Top scored shelf, which is just above it on Home. */
+function listExcludedBarIds(bars, tastings) {
+  if (tastings.length > 0) return tastings.map((tasting) => tasting.barId);
+  if (bars.length < MIN_DISTINCT_SHELF_BAR_COUNT) return [];
+  return buildHomeShelves(bars).topScored.map((bar) => bar.id);
+}
+
 export async function getRecommendations({ firestore, catalogIndex }, { userId }) {
   const [{ bars, barsById }, tastings] = await Promise.all([
     catalogIndex.getCatalog(),
     userId ? readLatestTastings(firestore, userId) : [],
   ]);
   const tasteModel = buildTasteModel(tastings, barsById);
-  const tastedBarIds = new Set(tastings.map((tasting) => tasting.barId));
-  const rankedBars = rankBars(bars, tasteModel).filter((bar) => !tastedBarIds.has(bar.id));
+  const excludedBarIds = new Set(listExcludedBarIds(bars, tastings));
+  const rankedBars = rankBars(bars, tasteModel).filter((bar) => !excludedBarIds.has(bar.id));
   const recommendedBars =
     tastings.length < MAX_MODEL_TASTING_COUNT
       ? selectRecommendedBars(rankedBars, tasteModel)

@@ -77,7 +77,8 @@ export const scenarios = [
       await waitForText('At a glance');
       await capture('discovery-compare');
       await press('Change the second bar');
-      const [milkBar] = await findBars(preview, 'whole hazelnut milk');
+      const [milkBar] = (await preview.guest.call('searchBars', { query: 'whole hazelnut milk' }))
+        .bars;
       await enterText('Search any bar', milkBar.name);
       await page.getByText(milkBar.name).filter({ visible: true }).first().click();
       await waitForText('At a glance');

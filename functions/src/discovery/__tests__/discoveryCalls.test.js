@@ -1,15 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
-import { connectToEmulators } from '../../../../dev/backend/connectToEmulators.js';
 import { createApiCaller } from '../../../../dev/testing/createApiCaller.js';
 import { createTasting } from '../../../../dev/testing/createTasting.js';
 import { createTestUser } from '../../../../dev/testing/createTestUser.js';
 import { grantPremium } from '../../../../dev/testing/grantPremium.js';
-import { startApiServer } from '../../../../dev/testing/startApiServer.js';
+import { startEmptyApiServer } from '../../../../dev/testing/startEmptyApiServer.js';
 import { storeTestBar } from '../../../../dev/testing/storeTestBar.js';
 import { createOrigin } from '../../catalog/catalogIds.js';
 import { getRecordCollection } from '../../journal/journalRepository.js';
 import { MAX_MODEL_TASTING_COUNT } from '../getRecommendations.js';
+import { RECOMMENDATION_COUNT } from '../recommendBars.js';
 
 const CITRUS = { flavorNotes: ['citrus'], scoreOverride: 70 };
 const SMOKE = { flavorNotes: ['smoke'], scoreOverride: 90 };
@@ -37,9 +35,7 @@ let server;
 const bars = {};
 
 beforeAll(async () => {
-  // The database is empty, but test users belong to the default project.
-  const { auth } = connectToEmulators();
-  server = await startApiServer({ projectId: `demo-${randomUUID()}`, auth });
+  server = await startEmptyApiServer();
   for (const [key, facts] of Object.entries(BAR_FACTS)) {
     bars[key] = await storeTestBar(server.services.firestore, {
       name: key,
@@ -93,6 +89,19 @@ describe('getRecommendations', () => {
 
     expect(ratedBarCount).toBe(0);
     expect(recommendations[0].reason).toBe('Scored 90, with smoky notes');
+  });
+
+  it('does not repeat the Top scored shelf of a full catalog in the starter list', async () => {
+    const guest = createApiCaller();
+    await grantPremium(guest);
+
+    const { topScored } = await guest.call('getHomeShelves');
+    const { recommendations } = await guest.call('getRecommendations');
+
+    const barIds = new Set(
+      [...topScored.slice(0, 3), ...recommendations.map(({ bar }) => bar)].map(({ id }) => id),
+    );
+    expect(barIds.size).toBe(3 + RECOMMENDATION_COUNT);
   });
 
   it('ranks a loved flavor above a higher score and says why', async () => {

@@ -1,4 +1,3 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,25 +8,25 @@ import { SearchField } from '../../../components/SearchField.js';
 import { StateMessage } from '../../../components/StateMessage.js';
 import { useApiQuery } from '../../../hooks/useApiQuery.js';
 import { useBar } from '../../../hooks/useBar.js';
+import { useBarSearch } from '../../../hooks/useBarSearch.js';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue.js';
 import { GUTTER, SPACING } from '../../../theme.js';
 import { SuggestionList } from '../SuggestionList.js';
+
+const SEARCH_DELAY_MS = 150;
 
 /** Returns the bars that match `query`, or the bars similar to `barId` while it is empty. */
 function useCandidates(barId, query) {
   const similarQuery = useApiQuery('getSimilarBars', { barId });
-  const searchQuery = useApiQuery(
-    'searchBars',
-    { query },
-    { isPublic: true, enabled: query !== '', placeholderData: keepPreviousData },
-  );
+  const searchQuery = useBarSearch({ query }, { enabled: query !== '' });
   if (query === '') return { ...similarQuery, candidates: similarQuery.data?.similarBars };
-  const otherBars = searchQuery.data?.bars.filter((bar) => bar.id !== barId);
+  const otherBars = searchQuery.bars?.filter((bar) => bar.id !== barId);
   return { ...searchQuery, candidates: otherBars?.map((bar) => ({ bar })) };
 }
 
 function CandidateList({ barId, query, onSelect }) {
   const { summary } = useBar(barId);
-  const { candidates, error, refetch } = useCandidates(barId, query);
+  const { candidates, resultKey, error, refetch } = useCandidates(barId, query);
 
   if (!candidates && error)
     return <ErrorState title="Couldn't load bars" error={error} onRetry={refetch} />;
@@ -41,6 +40,7 @@ function CandidateList({ barId, query, onSelect }) {
   }
   return (
     <SuggestionList
+      key={resultKey}
       suggestions={candidates}
       onPressBar={onSelect}
       keyboardShouldPersistTaps="handled"
@@ -56,6 +56,7 @@ function CandidateList({ barId, query, onSelect }) {
 
 export function ComparePicker({ barId, onSelect }) {
   const [text, setText] = useState('');
+  const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
   return (
     <View style={styles.picker}>
       <SearchField
@@ -64,7 +65,7 @@ export function ComparePicker({ barId, onSelect }) {
         placeholder="Search any bar"
         style={styles.field}
       />
-      <CandidateList barId={barId} query={text.trim()} onSelect={onSelect} />
+      <CandidateList barId={barId} query={query} onSelect={onSelect} />
     </View>
   );
 }

@@ -15,12 +15,15 @@ const MAX_LABELLED_PETAL_COUNT = 8;
 const LABEL_WIDTH = 80;
 const LABEL_HEIGHT = 34;
 const LABEL_GAP = 8;
+const DIAL_LABEL_DISTANCE = 60;
+/** A label in a steeper direction than this extends past the top or bottom of the wheel. */
+const STEEP_DIRECTION_Y = 0.75;
 
-function PetalLabel({ petal, angle, radius }) {
+function PetalLabel({ petal, angle, radius, distance }) {
   const direction = getPoint(angle, 1);
   // -1 left of the wheel, 1 right of it, and 0 directly below it.
   const side = Math.abs(direction.x) < 0.1 ? 0 : Math.sign(direction.x);
-  const anchor = getPoint(angle, radius + LABEL_GAP);
+  const anchor = getPoint(angle, distance);
   const style = {
     left: radius + anchor.x + ((side - 1) * LABEL_WIDTH) / 2,
     top: radius + anchor.y + ((direction.y - 1) * LABEL_HEIGHT) / 2,
@@ -41,12 +44,28 @@ function PetalLabel({ petal, angle, radius }) {
 }
 
 function LabelledWheel({ petals, angles, radius }) {
-  const lowestPointY = Math.max(...angles.map((angle) => getPoint(angle, 1).y));
+  const isDial = petals.length === 1;
+  const directionsY = angles.map((angle) => getPoint(angle, 1).y);
+  const hasLabelAbove = Math.min(...directionsY) < -STEEP_DIRECTION_Y;
+  const hasLabelBelow = !isDial && Math.max(...directionsY) > STEEP_DIRECTION_Y;
+  const distance = isDial ? DIAL_LABEL_DISTANCE : radius + LABEL_GAP;
   return (
-    <View style={[styles.wheel, lowestPointY > 0.8 && styles.labelClearance]}>
+    <View
+      style={[
+        styles.wheel,
+        hasLabelAbove && styles.topClearance,
+        hasLabelBelow && styles.bottomClearance,
+      ]}
+    >
       <WheelDrawing petals={petals} radius={radius} />
       {petals.map((petal, index) => (
-        <PetalLabel key={petal.tag} petal={petal} angle={angles[index]} radius={radius} />
+        <PetalLabel
+          key={petal.tag}
+          petal={petal}
+          angle={angles[index]}
+          radius={radius}
+          distance={distance}
+        />
       ))}
     </View>
   );
@@ -99,7 +118,8 @@ export function FlavorWheel({ flavorWheel }) {
 
 const styles = StyleSheet.create({
   wheel: { alignSelf: 'center', marginTop: SPACING.md, marginBottom: SPACING.xs },
-  labelClearance: { marginTop: LABEL_HEIGHT, marginBottom: LABEL_HEIGHT + LABEL_GAP },
+  topClearance: { marginTop: LABEL_HEIGHT },
+  bottomClearance: { marginBottom: LABEL_HEIGHT + LABEL_GAP },
   label: {
     position: 'absolute',
     width: LABEL_WIDTH,

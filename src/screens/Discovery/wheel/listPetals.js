@@ -1,18 +1,23 @@
-import { FLAVOR_TAG_KEYS } from '../../../../functions/shared/flavorTags.js';
+import { FLAVOR_FAMILY_LABELS, getFlavorTag } from '../../../../functions/shared/flavorTags.js';
 import { getFlavorColor, getFlavorLabel } from '../../../components/FlavorPill.js';
 import { createTint } from '../../../theme.js';
 
-export const INTENSITY_LABELS = ['None', 'A hint', 'Mild', 'Medium', 'Strong', 'Intense'];
+const INTENSITY_LABELS = ['None', 'A hint', 'Mild', 'Medium', 'Strong', 'Intense'];
 
 /** Successive flavors of one family get lighter, so that neighbouring petals differ. */
 const SHADE_RATIOS = [1, 0.76, 0.58];
+
+function getFamilyIndex({ tag }) {
+  return Object.keys(FLAVOR_FAMILY_LABELS).indexOf(getFlavorTag(tag)?.family);
+}
 
 /** Returns the flavors of `flavorWheel` grouped by family, each with its label and color. */
 export function listPetals(flavorWheel, colors) {
   const flavors = flavorWheel
     .filter(({ intensity }) => intensity > 0)
     .sort(
-      (first, second) => FLAVOR_TAG_KEYS.indexOf(first.tag) - FLAVOR_TAG_KEYS.indexOf(second.tag),
+      (first, second) =>
+        getFamilyIndex(first) - getFamilyIndex(second) || second.intensity - first.intensity,
     );
 
   return flavors.map(({ tag, intensity }, index) => {

@@ -5,17 +5,17 @@ export const HUB_RADIUS = 15;
 export const CORNER_RADIUS = 4;
 const PETAL_GAP = 4;
 const FULL_TURN = 2 * Math.PI;
-/** An SVG arc whose ends coincide is not drawn, so a ring stops this many radians short. */
-const RING_GAP_ANGLE = 0.001;
+/** A single flavor is a dial that is open at the bottom, where its label goes. */
+const DIAL_HALF_ANGLE = 0.72 * Math.PI;
 
 /** Angles are in radians, clockwise from the top; the origin is the center of the wheel. */
 export function getPoint(angle, radius) {
   return { x: radius * Math.sin(angle), y: -radius * Math.cos(angle) };
 }
 
-/** One or two petals are turned, so that their labels use the corners beside the wheel. */
+/** Two petals are turned, so that their labels use the corners beside the wheel. */
 export function getPetalAngle(index, petalCount) {
-  const firstAngle = petalCount <= 2 ? Math.PI / 4 : Math.PI / petalCount;
+  const firstAngle = petalCount === 2 ? Math.PI / 4 : Math.PI / petalCount;
   return firstAngle + (index * FULL_TURN) / petalCount;
 }
 
@@ -25,12 +25,12 @@ export function getLevelRadius(intensity, wheelRadius) {
 
 /** Returns the SVG path of a petal, inset so that its stroke leaves a gap of constant width. */
 export function createPetalPath(index, petalCount, outerRadius) {
-  const middleAngle = getPetalAngle(index, petalCount);
+  const isDial = petalCount === 1;
+  const middleAngle = isDial ? 0 : getPetalAngle(index, petalCount);
+  const sectorHalfAngle = isDial ? DIAL_HALF_ANGLE : Math.PI / petalCount;
 
   function createArc(radius, direction) {
-    const insetAngle =
-      petalCount === 1 ? RING_GAP_ANGLE : Math.asin((PETAL_GAP / 2 + CORNER_RADIUS) / radius);
-    const halfAngle = Math.PI / petalCount - insetAngle;
+    const halfAngle = sectorHalfAngle - Math.asin((PETAL_GAP / 2 + CORNER_RADIUS) / radius);
     const [start, middle, end] = [-direction, 0, direction].map((side) =>
       getPoint(middleAngle + side * halfAngle, radius),
     );
