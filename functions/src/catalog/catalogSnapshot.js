@@ -10,7 +10,7 @@ import { getSettledTime, queryBarsChangedAfter, toIndexedBar } from './catalogCh
 
 /** A snapshot in another format is ignored until `compactCatalogSnapshot` replaces it. */
 const SNAPSHOT_FORMAT = 1;
-const READ_PAGE_SIZE = 5000;
+const READ_PAGE_SIZE = 1000;
 const BARS_PER_CHUNK = 5000;
 /** Firestore limits a document to 1 MiB. */
 const MAX_CHUNK_BYTES = 1_000_000;

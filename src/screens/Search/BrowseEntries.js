@@ -37,7 +37,7 @@ export function BrowseEntries({ header, recentSearches, unmatchedBarcode, onSele
         <LinkCard
           icon="camera-outline"
           title="Photo of wrapper"
-          subtitle="Find a bar without typing. It doesn't use a scan."
+          subtitle="No typing, and no scan used"
           onPress={() => navigate(ROUTES.wrapperPhoto, { unmatchedBarcode })}
         />
         <Section title="Browse">

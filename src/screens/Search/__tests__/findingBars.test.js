@@ -6,16 +6,22 @@ import { createTestDevice } from '../../../../dev/testing/createTestDevice.js';
 import { enterText, pressControl, renderApp } from '../../../../dev/testing/renderApp.js';
 
 const FEATURED_BAR = FEATURED_BARS.sambirano;
-const FEATURED_ROW = /Sambirano Valley.*Alder & Pod/;
+const FEATURED_ROW = FEATURED_BAR.name;
 const FEATURED_QUERY = 'alder pod sambriano valley';
 
 const findHeading = (name) => screen.findByRole('heading', { name });
 const findButton = (name) => screen.findByRole('button', { name });
 const enterQuery = (query) => enterText('Search bars', query);
 
+/** FlashList recycles its cells, so their `index` gives the order on screen and the tree does not. */
+function getCellIndex(element) {
+  return element.props.index ?? getCellIndex(element.parent);
+}
+
 function listShownScores() {
   return screen
-    .getAllByRole('img', { name: /^Score/ })
+    .getAllByLabelText(/^Score \d/)
+    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
     .map((badge) => Number(/\d+/.exec(badge.props['aria-label'])));
 }
 
@@ -31,7 +37,7 @@ function scrollToEnd() {
     contentSize: { width: 390, height: 3400 },
     layoutMeasurement: { width: 390, height: 2400 },
   };
-  fireEvent.scroll(screen.getAllByRole('img', { name: /^Score/ })[0], { nativeEvent });
+  fireEvent.scroll(screen.getAllByLabelText(/^Score \d/)[0], { nativeEvent });
 }
 
 describe('Search', () => {
@@ -92,11 +98,11 @@ describe('Search', () => {
   });
 
   it('searches the cached bars offline, says so, and refreshes on reconnect', async () => {
-    const { device } = await renderApp();
+    const { device, restart } = await renderApp();
     await screen.findAllByText(FEATURED_BAR.name);
     await act(() => device.network.setOnline(false));
 
-    await pressControl('Search tab');
+    await restart({ path: 'search' });
     await enterQuery(FEATURED_QUERY);
 
     expect(await screen.findByText(/offline. Showing only bars saved/)).toBeOnTheScreen();
