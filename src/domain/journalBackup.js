@@ -23,7 +23,7 @@ const contentSchema = z.object({
   bars: createListSchema(journalBarSchema),
 });
 
-/** `code` is not_backup, newer_version, invalid_content (with the zod `issue`) or too_large. */
+/** `code` is too_large, not_json, not_backup, newer_version or invalid_content (with `issue`). */
 export class BackupError extends Error {
   constructor(code, message, issue = null) {
     super(message);
@@ -46,7 +46,7 @@ function parseJson(bytes) {
   try {
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch (error) {
-    throw new BackupError('not_backup', `The backup must be JSON in UTF-8: ${error.message}`);
+    throw new BackupError('not_json', `The backup must be JSON in UTF-8: ${error.message}`);
   }
 }
 

@@ -7,7 +7,7 @@ const NOTE = 'Bright from the first melt. Best one this winter.';
 /** Returns a user with tastings of all but one of `bars`, and two of the first. */
 async function createTaster({ guest }) {
   const { bars } = await guest.call('searchBars', { sort: 'newest' });
-  const { tastings, collectionItems } = generateSampleJournal(bars, { noteLength: 27 });
+  const { tastings, collectionItems } = generateSampleJournal(bars, { noteLength: 0 });
   const latestTasting = createTasting({
     barId: bars[0].id,
     rating: 4.5,
@@ -58,10 +58,9 @@ export const scenarios = [
       await page.locator('[aria-valuetext="4.5 stars"]').waitFor();
       await press('Fruity');
       await press('Citrus');
+      await capture('journal-rating-flavors');
       await enterText('Private note', NOTE);
       await press('Would buy again: Yes');
-      await capture('journal-rating-scrolled');
-      await stars.scrollIntoViewIfNeeded();
       await capture('journal-rating');
       await press('Close');
       await waitForText('Discard changes?');
@@ -113,7 +112,7 @@ export const scenarios = [
       await capture('journal-backup');
       await controlDevice((nibnote) => nibnote.files.offerFile('photo.json', '{}'));
       await press(/^Import backup/);
-      await scrollTo(/isn't a complete Nibnote backup/);
+      await scrollTo(/isn't a Nibnote backup/);
       await capture('journal-backup-error');
     },
   },

@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from '../../constants/timeouts.js';
 import { planGuestTransfer } from '../../domain/journalEdits.js';
 import { createSyncScheduler } from './createSyncScheduler.js';
 import { readJournal, removeJournal, removeUnreadableRecords } from './journalStorage.js';
@@ -25,9 +26,10 @@ export async function openJournalSession(runtime, userId, onStateChange) {
     onChange: (journal) => onStateChange({ journal }),
   });
   let isGuestJournalTransferred = false;
+  let timeoutMs = REQUEST_TIMEOUT_MS;
 
   // `userId` fails the call if another account has signed in, so no note reaches that account.
-  const callApi = (callName, input) => api.call(callName, input, { userId });
+  const callApi = (callName, input) => api.call(callName, input, { userId, timeoutMs });
 
   async function sync() {
     if (!userId) return;
@@ -38,10 +40,13 @@ export async function openJournalSession(runtime, userId, onStateChange) {
     await syncJournal({ localJournal, callApi });
   }
 
-  const scheduler = createSyncScheduler({
-    sync,
-    onSettled: (syncError) => onStateChange({ syncError }),
-  });
+  function handleSettled(syncError) {
+    // On a slow connection a full batch would otherwise time out on every attempt.
+    timeoutMs = syncError?.code === 'timeout' ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+    onStateChange({ syncError });
+  }
+
+  const scheduler = createSyncScheduler({ sync, onSettled: handleSettled });
 
   return {
     localJournal,

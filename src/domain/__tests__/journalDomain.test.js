@@ -148,11 +148,11 @@ describe('parseJournalBackup', () => {
   });
 
   it.each([
-    ['an empty file', encodeText(''), 'not_backup'],
-    ['a truncated file', encodeText(backupText.slice(0, 500)), 'not_backup'],
+    ['an empty file', encodeText(''), 'not_json'],
+    ['a truncated file', encodeText(backupText.slice(0, 500)), 'not_json'],
     ['other JSON', encodeText('null'), 'not_backup'],
-    ['a CSV export', encodeText(formatJournalCsv(journal)), 'not_backup'],
-    ['Latin-1 text', Uint8Array.from(backupText, (letter) => letter.charCodeAt(0)), 'not_backup'],
+    ['a CSV export', encodeText(formatJournalCsv(journal)), 'not_json'],
+    ['Latin-1 text', Uint8Array.from(backupText, (letter) => letter.charCodeAt(0)), 'not_json'],
     ['a later version', encodeText(editBackup({ version: 2 })), 'newer_version'],
     [
       'an invalid rating',

@@ -21,7 +21,7 @@ const EXPORT_OPTIONS = [
     extension: 'json',
     icon: 'archive-arrow-up-outline',
     title: 'Export backup',
-    subtitle: 'A JSON file that Nibnote can import again',
+    subtitle: 'A JSON file you can import later',
   },
   {
     extension: 'csv',
@@ -45,7 +45,7 @@ export function BackupScreen() {
       <ScreenHeader title="Export and import" />
       <ScreenScrollView>
         <AppText role="heading" variant="headlineMedium">
-          Your journal is yours to keep
+          Yours to keep
         </AppText>
         <Card>
           <StatRow
@@ -61,6 +61,12 @@ export function BackupScreen() {
             isEmpty ? 'Rate or save a bar first.' : 'Both files include your private notes.'
           }
         >
+          {exporting.isError && (
+            <Notice
+              isError
+              message="The file couldn't be exported. Check your phone's free space and try again."
+            />
+          )}
           {EXPORT_OPTIONS.map(({ extension, ...option }) => (
             <LinkCard
               key={extension}
@@ -69,17 +75,15 @@ export function BackupScreen() {
               onPress={() => exporting.mutate(extension)}
             />
           ))}
-          {exporting.isError && (
-            <Notice
-              isError
-              message="The file couldn't be exported. Check your phone's free space and try again."
-            />
-          )}
         </Section>
         <Section
           title="Import"
           subtitle="Adds to your journal. Anything you changed since stays as it is."
         >
+          {importing.error && <Notice isError message={describeImportError(importing.error)} />}
+          {importing.data && (
+            <Notice icon="check-circle-outline" message={describeImportResult(importing.data)} />
+          )}
           <LinkCard
             icon="archive-arrow-down-outline"
             title="Import backup"
@@ -88,10 +92,6 @@ export function BackupScreen() {
             accessory={importing.isPending ? <ActivityIndicator size={20} /> : undefined}
             onPress={() => requireAccount('journal', () => importing.mutate())}
           />
-          {importing.error && <Notice isError message={describeImportError(importing.error)} />}
-          {importing.data && (
-            <Notice icon="check-circle-outline" message={describeImportResult(importing.data)} />
-          )}
         </Section>
       </ScreenScrollView>
     </Screen>

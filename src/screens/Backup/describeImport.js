@@ -3,8 +3,8 @@ import { formatCount } from '../../domain/formatText.js';
 import { BackupError } from '../../domain/journalBackup.js';
 
 const ERROR_MESSAGES = {
-  not_backup:
-    "That file isn't a complete Nibnote backup. Choose the .json file from Export backup.",
+  not_json: 'That file is damaged, cut short or not JSON. Choose the file from Export backup.',
+  not_backup: "That file isn't a Nibnote backup. Choose the file from Export backup.",
   newer_version: 'That backup is from a newer version of Nibnote. Update the app first.',
   too_large: 'That file is too large to be a Nibnote backup.',
 };

@@ -24,7 +24,7 @@ function HeaderActions({ criteria: { query, filters }, onChange }) {
   return (
     <>
       <IconAction
-        icon={query === null ? 'magnify' : 'magnify-close'}
+        icon={query === null ? 'magnify' : 'close'}
         label={query === null ? 'Search My Bars' : 'Close search'}
         onPress={() => onChange({ query: query === null ? '' : null })}
       />

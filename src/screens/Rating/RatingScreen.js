@@ -9,6 +9,10 @@ import { useAppStore } from '../../hooks/useRuntime.js';
 import { JournalLoadError } from '../MyBars/JournalLoadError.js';
 import { RatingForm } from './RatingForm.js';
 
+function getPrefill({ flavorTags, note }) {
+  return flavorTags || note ? { flavorTags: flavorTags ?? [], note: note ?? '' } : null;
+}
+
 function FormPlaceholder({ journalStatus, barQuery: { error, refetch } }) {
   if (journalStatus === 'failed') return <JournalLoadError />;
   if (!error) return <BarRowsSkeleton rowCount={3} />;
@@ -20,7 +24,8 @@ function FormPlaceholder({ journalStatus, barQuery: { error, refetch } }) {
  * and `note` to prefill a new one.
  */
 export function RatingScreen({ route }) {
-  const { barId, tastingId, flavorTags, note } = route.params;
+  const { barId, tastingId } = route.params;
+  const [prefill] = useState(() => getPrefill(route.params));
   const barQuery = useBar(barId);
   const journalStatus = useAppStore('journal', (state) => state.status);
   const journalBar = useAppStore('journal', (state) => state.journal.bars.get(barId));
@@ -30,10 +35,7 @@ export function RatingScreen({ route }) {
   const availableBar = barQuery.summary ?? journalBar;
   if (!bar && availableBar && journalStatus === 'ready') setBar(availableBar);
 
-  if (bar) {
-    const prefill = flavorTags || note ? { flavorTags: flavorTags ?? [], note: note ?? '' } : null;
-    return <RatingForm bar={bar} tastingId={tastingId} prefill={prefill} />;
-  }
+  if (bar) return <RatingForm bar={bar} tastingId={tastingId} prefill={prefill} />;
   return (
     <Screen isModal>
       <ScreenHeader isModal title="Rate and note" />

@@ -28,9 +28,9 @@ export function useRatingForm({ bar, tastingId: editedId, prefill }) {
 
   const form = useForm({
     resolver: zodResolver(tastingContentSchema),
-    defaultValues: editedTasting ? getContent(editedTasting) : { ...EMPTY_CONTENT, ...prefill },
+    defaultValues: editedTasting ? getContent(editedTasting) : EMPTY_CONTENT,
   });
-  const draft = useTastingDraft(form, editedId ?? bar.id, { restores: !prefill });
+  const draft = useTastingDraft(form, editedId ?? bar.id, prefill);
 
   function leave(navigationAction) {
     if (isSavedRef.current) return;
@@ -62,7 +62,7 @@ export function useRatingForm({ bar, tastingId: editedId, prefill }) {
     draft,
     editedTasting,
     isSavedRef,
-    isDirty: form.formState.isDirty || Boolean(prefill),
+    isDirty: form.formState.isDirty,
     isSaving: saving.isPending,
     errorMessage: saving.errorMessage ?? deletion.errorMessage,
     saveTasting: (content) => saving.mutate({ bar, tastingId, content }),

@@ -16,10 +16,10 @@ function logDraftError(error) {
 }
 
 /**
- * Keeps the values of `form` on the device under `draftId`, in case the system ends the app before
- * the user saves or discards them. With `restores`, the form opens with the kept values.
+ * Keeps the unsaved values of `form` on the device under `draftId`, in case the system ends the
+ * app. The form opens with `prefill` if there is one, and otherwise with the kept values.
  */
-export function useTastingDraft(form, draftId, { restores }) {
+export function useTastingDraft(form, draftId, prefill) {
   const { getAccountStorage } = useRuntime();
   const { userId } = useViewer();
   // The draft stays with the account that opened the form, even if its session ends.
@@ -29,19 +29,27 @@ export function useTastingDraft(form, draftId, { restores }) {
   const { getValues, reset, subscribe } = form;
 
   useEffect(() => {
-    let isEdited = false;
+    const savedValues = getValues();
+    const isUnchanged = () => JSON.stringify(getValues()) === JSON.stringify(savedValues);
+    const fillForm = (values) => reset({ ...savedValues, ...values }, { keepDefaultValues: true });
+
     function restoreDraft(draft) {
-      if (!draft || isEdited) return;
-      reset(draft, { keepDefaultValues: true });
+      if (!draft || !isUnchanged()) return;
+      fillForm(draft);
       setIsRestored(true);
     }
-    function storeDraft() {
-      isEdited = true;
-      storage.write({ [name]: getValues() }).catch(logDraftError);
+    function updateDraft() {
+      const update = isUnchanged()
+        ? storage.remove([name])
+        : storage.write({ [name]: getValues() });
+      update.catch(logDraftError);
     }
-    if (restores) storage.read(name, draftSchema).then(restoreDraft, logDraftError);
-    return subscribe({ formState: { values: true }, callback: storeDraft });
-  }, [getValues, name, reset, restores, storage, subscribe]);
+
+    const unsubscribe = subscribe({ formState: { values: true }, callback: updateDraft });
+    if (prefill) fillForm(prefill);
+    else storage.read(name, draftSchema).then(restoreDraft, logDraftError);
+    return unsubscribe;
+  }, [getValues, name, prefill, reset, storage, subscribe]);
 
   return { isRestored, removeDraft: () => storage.remove([name]).catch(logDraftError) };
 }

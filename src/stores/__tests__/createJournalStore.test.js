@@ -24,8 +24,8 @@ let user;
 let devices;
 
 beforeEach(async () => {
-  user = await createTestUser();
   devices = [];
+  user = await createTestUser();
 });
 afterEach(async () => {
   await Promise.all(devices.map((device) => device.stop()));
@@ -213,6 +213,24 @@ describe('network faults', () => {
     const sentTastings = device.exchanges.flatMap(({ input }) => input.tastings ?? []);
     expect(sentTastings).toEqual(tastings);
     expect(await fetchTastings()).toEqual(tastings);
+  });
+
+  it('allows a slow connection more time after a timeout', async () => {
+    const device = await startDevice();
+    const emptyPage = device.exchanges.at(-1).output;
+    const responseDelayMs = 20_000;
+    jest.useFakeTimers();
+    device.intercept = () =>
+      new Promise((resolve) =>
+        setTimeout(resolve, responseDelayMs, { status: 200, data: emptyPage }),
+      );
+
+    device.getState().sync();
+    await jest.advanceTimersByTimeAsync(responseDelayMs);
+    expect(device.getState().syncError.code).toBe('timeout');
+    await jest.advanceTimersByTimeAsync(responseDelayMs);
+
+    expect(device.getState().syncError).toBeNull();
   });
 
   it('retries with a growing delay, and never gives up', async () => {

@@ -177,6 +177,7 @@ describe('Rate and note', () => {
     await saveRating();
 
     await expectServerRecords('tastings', [{ rating: 4, note: 'Kept' }]);
+    expect([...device.keyValueStorage.values.keys()].join()).not.toContain('tastingDrafts');
   });
 
   it("asks a guest to sign in, and saves the guest's rating afterwards", async () => {
@@ -280,7 +281,7 @@ describe('Export and import', () => {
     await restart({ user, path: 'backup' });
     device.files.offerFile('notes.json', '[]');
     await pressControl(/^Import backup/);
-    expect(await screen.findByText(/isn't a complete Nibnote backup/)).toBeOnTheScreen();
+    expect(await screen.findByText(/isn't a Nibnote backup/)).toBeOnTheScreen();
     device.files.offerFile('backup.json', backupText);
     await pressControl(/^Import backup/);
 
