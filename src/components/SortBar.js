@@ -42,22 +42,26 @@ export function SortBar({ summary, options, value, onChange }) {
       >
         {summary}
       </AppText>
-      <Menu
-        visible={isOpen}
-        anchor={anchor}
-        anchorPosition="bottom"
-        contentStyle={styles.menu}
-        onDismiss={() => setIsOpen(false)}
-      >
-        {options.map((option) => (
-          <Menu.Item
-            key={option.value}
-            title={option.label}
-            trailingIcon={option.value === value ? 'check' : undefined}
-            onPress={() => selectOption(option)}
-          />
-        ))}
-      </Menu>
+      {/* A mounted, closed Menu moves the focus to its anchor. */}
+      {!isOpen && anchor}
+      {isOpen && (
+        <Menu
+          visible
+          anchor={anchor}
+          anchorPosition="bottom"
+          contentStyle={styles.menu}
+          onDismiss={() => setIsOpen(false)}
+        >
+          {options.map((option) => (
+            <Menu.Item
+              key={option.value}
+              title={option.label}
+              trailingIcon={option.value === value ? 'check' : undefined}
+              onPress={() => selectOption(option)}
+            />
+          ))}
+        </Menu>
+      )}
     </View>
   );
 }
