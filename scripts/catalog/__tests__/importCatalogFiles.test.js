@@ -1,4 +1,6 @@
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
 
 import { createApiCaller } from '../../../dev/testing/createApiCaller.js';
 import { describeWithRealCatalog } from '../../../dev/testing/describeWithRealCatalog.js';
@@ -13,7 +15,6 @@ import {
 import { buildBar } from '../../../functions/src/catalog/buildBar.js';
 import { getMakerReference } from '../../../functions/src/catalog/makerRepository.js';
 import { importCatalogFiles } from '../importCatalogFiles.js';
-import { measureCoverage } from '../measureCoverage.js';
 import {
   createCatalogFiles,
   createCuratorRow,
@@ -25,11 +26,13 @@ import {
 
 const NO_CHANGES = { createdCount: 0, updatedCount: 0, mergedCount: 0 };
 const { writeRows } = createCatalogFiles();
+let projectId;
 let server;
 let firestore;
 
 async function startEmptyServer() {
-  server = await startApiServer({ projectId: `demo-${randomUUID().slice(0, 8)}` });
+  projectId = `demo-${randomUUID().slice(0, 8)}`;
+  server = await startApiServer({ projectId });
   firestore = server.services.firestore;
 }
 
@@ -188,28 +191,35 @@ describe('importCatalogFiles', () => {
 });
 
 describeWithRealCatalog('the real catalog', () => {
-  let bars;
-  const importRealCatalog = () =>
-    importCatalogFiles(server.services, [process.env.CATALOG_DIRECTORY]);
-  const findBar = (barcode) => bars.find((bar) => bar.barcodes.includes(barcode.padStart(14, '0')));
+  let report;
+
+  /** A child process imports several times faster than Jest's sandbox. */
+  async function runImportCommand() {
+    const { stderr } = await promisify(execFile)(
+      process.execPath,
+      ['scripts/importCatalog.js', `--project=${projectId}`, process.env.CATALOG_DIRECTORY],
+      { env: process.env },
+    );
+    return stderr;
+  }
 
   beforeAll(async () => {
     await startEmptyServer();
-    ({ bars } = await importRealCatalog());
+    report = await runImportCommand();
   });
   afterAll(() => server.stop());
 
   it.each([
-    ['counts', 'bars', 4000],
-    ['counts', 'makers', 450],
-    ['counts', 'origins', 90],
-    ['counts', 'barcodes', 1400],
-    ['percents', 'maker', 100],
-    ['percents', 'ingredients', 90],
-    ['percents', 'cocoa %', 85],
-    ['percents', 'origin', 65],
-  ])('has %s of %s of at least %i', (measure, field, expectedMinimum) => {
-    expect(measureCoverage(bars)[measure][field]).toBeGreaterThanOrEqual(expectedMinimum);
+    [/^(\d+) bars,/m, 4000],
+    [/(\d+) makers,/, 450],
+    [/(\d+) origins,/, 90],
+    [/(\d+) barcodes$/m, 1400],
+    [/^ +maker +([\d.]+)%/m, 100],
+    [/^ +ingredients +([\d.]+)%/m, 90],
+    [/^ +cocoa % +([\d.]+)%/m, 85],
+    [/^ +origin +([\d.]+)%/m, 65],
+  ])('reports %s of at least %i', (pattern, expectedMinimum) => {
+    expect(Number(pattern.exec(report)[1])).toBeGreaterThanOrEqual(expectedMinimum);
   });
 
   it('opens Marou Dong Nai for 8938505214238', async () => {
@@ -233,13 +243,13 @@ describeWithRealCatalog('the real catalog', () => {
     });
   });
 
-  it('keeps apart two bars of one maker, name and percentage with different ingredients', () => {
-    expect(findBar('3245412418020').id).not.toBe(findBar('3560070914517').id);
+  it('keeps apart two bars of one maker, name and percentage with different ingredients', async () => {
+    const barIds = await Promise.all(['03245412418020', '03560070914517'].map(readBarIdByGtin));
+
+    expect(new Set(barIds.filter(Boolean)).size).toBe(2);
   });
 
   it('changes nothing on a second run', async () => {
-    const { createdCount, updatedCount, mergedCount } = await importRealCatalog();
-
-    expect({ createdCount, updatedCount, mergedCount }).toEqual(NO_CHANGES);
+    expect(await runImportCommand()).toMatch(/^0 bars created, 0 updated, 0 merged$/m);
   });
 });
