@@ -19,18 +19,16 @@ export async function startIsolatedApiServer() {
 
 /** Returns `{ path, data }` of every document under `parent`, a database or a document. */
 export async function readAllDocuments(parent) {
-  const documents = [];
-  for (const collection of await parent.listCollections()) {
-    // Unlike a query, this also lists missing documents that have subcollections.
-    for (const reference of await collection.listDocuments()) {
-      const [snapshot, descendants] = await Promise.all([
-        reference.get(),
-        readAllDocuments(reference),
-      ]);
-      documents.push({ path: reference.path, data: snapshot.data() }, ...descendants);
-    }
-  }
-  return documents;
+  const collections = await parent.listCollections();
+  // Unlike a query, this also lists missing documents that have subcollections.
+  const references = await Promise.all(collections.map((collection) => collection.listDocuments()));
+  const subtrees = references
+    .flat()
+    .map(async (reference) => [
+      { path: reference.path, data: (await reference.get()).data() },
+      ...(await readAllDocuments(reference)),
+    ]);
+  return (await Promise.all(subtrees)).flat();
 }
 
 export async function readDocumentsMentioning(firestore, texts) {
@@ -53,6 +51,20 @@ async function submitBarWithPhoto(user, photo) {
   return submission;
 }
 
+/** Has a curator approve, reject and merge one submission of `user` each. */
+async function submitDecidedBars(apiUrl, user, photo, survivorBarId) {
+  const curator = await createTestUser({ apiUrl, isCurator: true });
+  for (const callName of ['approveSubmission', 'rejectSubmission', 'mergeSubmission']) {
+    const { id: submissionId, submittedAt } = await submitBarWithPhoto(user, photo);
+    await curator.call(callName, {
+      submissionId,
+      submittedAt,
+      survivorBarId,
+      reviewNote: 'Blurry',
+    });
+  }
+}
+
 /** Creates an account that has used every feature that stores something about a user. */
 export async function createPopulatedAccount({ apiUrl, services }) {
   const user = await createTestUser({ apiUrl });
@@ -70,6 +82,7 @@ export async function createPopulatedAccount({ apiUrl, services }) {
   const { challengeId } = await user.call('startPasskeyRegistration');
   const { photoUrl: unattachedPhotoUrl } = await user.call('uploadPhoto', { photo });
   const submission = await submitBarWithPhoto(user, photo);
+  await submitDecidedBars(apiUrl, user, photo, bar.id);
 
   return { ...user, tasting, passkey, challengeId, photo, unattachedPhotoUrl, submission };
 }

@@ -8,7 +8,8 @@ const STORED_DATA = `
   <li><b>A device id.</b> A random number that the app creates. It counts a guest's scans and
     carries a guest's purchases.</li>
   <li><b>Scans.</b> The barcode, the time and whether it matched, with your account or device id,
-    for 90 days. The daily count is kept for 3 days.</li>
+    for 90 days. The daily count is kept for 3 days. Curators see which missing barcodes are
+    scanned most, but not by whom.</li>
   <li><b>Purchases.</b> The store's receipt, the plan, its dates and whether you used a trial,
     linked to your devices and account. We never see your payment details.</li>
   <li><b>Request logs.</b> Our host logs each request with its IP address and device type, but not
@@ -26,8 +27,11 @@ const STORED_DATA = `
     user or curator can see it. We use your ratings only for your own recommendations. A deleted
     entry leaves only its id and the time, so that your other devices delete it too.</li>
   <li><b>Bars that you add.</b> Their details and wrapper photo, with location and other metadata
-    removed. Curators review them. An approved bar and its photo become public, without your name.
+    removed. Curators review them without seeing who you are, and a log keeps the bar's name and
+    the decision. An approved bar and its photo become public, without your name.
     A photo that you don't submit is deleted after a day.</li>
+  <li><b>Curators only.</b> The log of catalog changes names the curator's e-mail address, also
+    after that account is deleted.</li>
 </ul>
 
 <h2>What stays on your phone</h2>

@@ -4,6 +4,7 @@ import { Divider } from 'react-native-paper';
 
 import { AppButton } from '../../components/AppButton.js';
 import { AppText } from '../../components/AppText.js';
+import { Notice } from '../../components/Notice.js';
 import { TaskButton } from '../../components/TaskButton.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useSignInMethods } from '../../hooks/useSignInMethods.js';
@@ -15,8 +16,8 @@ import { SIGN_IN_STEPS } from './signInSteps.js';
 export function OtherMethods({ task }) {
   const runtime = useRuntime();
   const navigation = useNavigation();
-  const { hasGoogle, hasPasskeys, hasPhoneCodes } = useSignInMethods();
-  if (!hasGoogle && !hasPasskeys && !hasPhoneCodes) return null;
+  const { hasGoogle, hasPasskeys, hasPhoneCodes, hasLoadFailed, reload } = useSignInMethods();
+  if (!hasGoogle && !hasPasskeys && !hasPhoneCodes && !hasLoadFailed) return null;
 
   return (
     <View style={styles.methods}>
@@ -54,6 +55,13 @@ export function OtherMethods({ task }) {
           label="Use a phone number"
           disabled={task.isRunning}
           onPress={() => navigation.navigate(SIGN_IN_STEPS.phoneNumber)}
+        />
+      )}
+      {hasLoadFailed && (
+        <Notice
+          icon="cloud-off-outline"
+          message="Couldn't check for other ways to sign in."
+          action={{ label: 'Retry', onPress: reload }}
         />
       )}
     </View>

@@ -34,8 +34,10 @@ function runMaintenanceLater() {
 
 describe('deleteAccount', () => {
   it('removes the Auth user and every mention of them, and nothing of another user', async () => {
-    const user = await createPopulatedAccount(server);
-    const otherUser = await createPopulatedAccount(server);
+    const [user, otherUser] = await Promise.all([
+      createPopulatedAccount(server),
+      createPopulatedAccount(server),
+    ]);
     const otherDocuments = await readUserDocuments(otherUser);
 
     await user.call('deleteAccount');

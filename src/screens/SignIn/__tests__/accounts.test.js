@@ -159,6 +159,18 @@ describe('signing in', () => {
     expect(screen.queryByRole('button', { name: /Google|passkey/ })).toBeNull();
   });
 
+  it('offers Retry when the optional methods cannot be loaded', async () => {
+    const device = await createTestDevice();
+    device.httpFaults.setFault('refused', 'getSignInMethods');
+    await openPrompt({ device });
+    await screen.findByText(/other ways to sign in/);
+    device.httpFaults.setFault(null, 'getSignInMethods');
+
+    await pressControl('Retry');
+
+    expect(await screen.findByRole('button', { name: 'Use a passkey' })).toBeOnTheScreen();
+  });
+
   it('explains an SMTP outage and keeps the address for a retry', async () => {
     const email = createRandomEmail();
     const { services } = await openPrompt();
