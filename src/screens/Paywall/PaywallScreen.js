@@ -70,8 +70,8 @@ export function PaywallScreen({ navigation, route }) {
   useCloseOnUpgrade(navigation);
 
   useEffect(() => {
-    if (hasNotice) scrollViewRef.current.scrollTo({ y: 0 });
-  }, [hasNotice]);
+    if (hasNotice) scrollViewRef.current.scrollTo({ y: 0, animated: false });
+  }, [hasNotice, actions.startedAtMs]);
 
   return (
     <Screen isModal>

@@ -6,8 +6,8 @@ import { useAppStore, useRuntime } from '../../hooks/useRuntime.js';
 const LASTING_STATUSES = ['otherAccount', 'deviceLimit', 'pending'];
 
 /**
- * Runs the user's billing actions. `activeAction` names the one in progress, and `status` is the
- * outcome to explain.
+ * Runs the user's billing actions. `activeAction` names the one in progress, `status` is the
+ * outcome to explain, and `startedAtMs` distinguishes attempts with the same outcome.
  */
 export function useBillingActions() {
   const { stores, services } = useRuntime();
@@ -40,6 +40,7 @@ export function useBillingActions() {
   return {
     activeAction: mutation.isPending ? mutation.variables.name : null,
     status: mutation.isPending || isOutdated ? null : (actionStatus ?? lastingStatus),
+    startedAtMs: mutation.submittedAt,
     runAction: (name, planId) => mutation.mutate({ name, planId }),
   };
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakeReceipt } from '../../../../dev/billing/fakeReceipts.js';
 import { SAMPLE_BARCODES } from '../../../../dev/sampleCatalog/sampleBarcodes.js';
 import { createApiCaller } from '../../../../dev/testing/createApiCaller.js';
+import { createTasting } from '../../../../dev/testing/createTasting.js';
 import { createTestUser } from '../../../../dev/testing/createTestUser.js';
 import { grantPremium } from '../../../../dev/testing/grantPremium.js';
 import { startApiServer } from '../../../../dev/testing/startApiServer.js';
@@ -119,6 +120,27 @@ describe('a purchase', () => {
 
     expect(status).toBe(400);
     expect(Object.keys(body.error.fields)).toEqual([field]);
+  });
+});
+
+describe('a free caller', () => {
+  it('receives premiumDetail from no call that returns a bar', async () => {
+    const user = await createUser();
+    const { id: barId, name, type, barcode } = await scanBar(user);
+    await user.call('saveTasting', { tasting: createTasting({ barId }) });
+
+    const responses = await Promise.all([
+      user.call('getBar', { barId }),
+      user.call('getHomeShelves'),
+      user.call('searchBars', { query: name }),
+      user.call('getJournalChanges'),
+      user.call('submitBar', { submissionId: randomUUID(), name, type, barcode }),
+    ]);
+
+    for (const responseText of responses.map((response) => JSON.stringify(response))) {
+      expect(responseText).toContain(barId);
+      expect(responseText).not.toMatch(/premiumDetail|flavorWheel|ingredientNotes/);
+    }
   });
 });
 
