@@ -58,6 +58,7 @@ describe('a typed query', () => {
     ['алёнка', 'Алёнка Молочный'],
     ['tobacco', 'Nordkyst Mørk'],
     ['mint', 'Copper Kettle Chocolate Mint'],
+    ['mini 70% copper', 'Copper Kettle Chocolate Mini'],
     ['mitn', 'Copper Kettle Chocolate Mint'],
     ['madagascar 85%', 'Fernhollow Sambirano, batch 2'],
     ['85 sambirano', 'Fernhollow Sambirano, batch 2'],
@@ -73,11 +74,16 @@ describe('a typed query', () => {
     'frenhollow sambriano 70%',
     'fernhollow smabirno',
     'fernhollow sa',
+    'fernhollow sambirano unicorn 11%',
     'fernhollow smbira',
     'Fernhollow organic single origin Sambirano dark chocolate 70% cacao',
     'fernhollow sambirano with unlisted advertising words',
   ])('%s ranks the named bar first', async (query) => {
     expect((await searchIds({ query }))[0]).toBe('Fernhollow Sambirano');
+  });
+
+  it('orders the results by a word that has only one letter so far', async () => {
+    expect((await searchIds({ query: 'nordkyst m' }))[0]).toBe('Nordkyst Mørk');
   });
 
   it('finds a maker typed without spaces', async () => {
