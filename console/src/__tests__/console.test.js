@@ -208,10 +208,11 @@ it('signs out a curator whose role is revoked', async () => {
   await page.getByRole('heading', { name: 'Sign in' }).waitFor();
 });
 
-it('forbids foreign scripts and framing, and has the page revalidated', async () => {
+it('forbids foreign scripts and framing, and lets no browser reuse an old page', async () => {
   const { headers } = await fetch(`${server.apiUrl}/console/`);
 
   expect(headers.get('Content-Security-Policy')).toContain("script-src 'self';");
   expect(headers.get('Content-Security-Policy')).toContain("frame-ancestors 'none'");
   expect(headers.get('Cache-Control')).toContain('max-age=0');
+  expect([headers.get('ETag'), headers.get('Last-Modified')]).toEqual([null, null]);
 });

@@ -40,6 +40,8 @@ export function createConsoleRouter({ consoleConfig, consoleDirectory = BUILD_DI
   // Asset names contain a content hash.
   const assetOptions = { immutable: true, maxAge: '1y', redirect: false };
   router.use('/console/assets', express.static(join(consoleDirectory, 'assets'), assetOptions));
-  router.use('/console', express.static(consoleDirectory, { redirect: false }));
+  // These validators derive from size and modification time, which two deployments can share.
+  const pageOptions = { etag: false, lastModified: false, redirect: false };
+  router.use('/console', express.static(consoleDirectory, pageOptions));
   return router;
 }
