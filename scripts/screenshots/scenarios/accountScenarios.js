@@ -1,3 +1,4 @@
+import { getBackendUrls } from '../../../dev/backend/addresses.js';
 import { fetchLatestCode } from '../../../dev/mail/inbox.js';
 import { TEST_LOGINS } from '../../../dev/seed/testLogins.js';
 import { createRandomEmail } from '../../../dev/testing/createRandomRecipient.js';
@@ -47,8 +48,8 @@ export const scenarios = [
       await press('E-mail me a code');
       await scrollTo('Still working');
       await capture('sign-in-slow');
-      await press('Cancel');
-      await controlDevice((nibnote) => nibnote.httpFaults.setFault(null));
+      await openPrompt(preview);
+      await enterText('E-mail', email);
       await press('E-mail me a code');
       await enterText('6-digit code', '4071');
       await capture('sign-in-code');
@@ -95,6 +96,15 @@ export const scenarios = [
       await press('Add a passkey');
       await waitForText('Apple device');
       await capture('profile-passkeys');
+    },
+  },
+  {
+    name: 'profile-web-pages',
+    async run({ page, capture }) {
+      for (const pagePath of ['privacy', 'terms', 'delete-account']) {
+        await page.goto(`${getBackendUrls().apiUrl}/${pagePath}`);
+        await capture(`profile-web-${pagePath}`);
+      }
     },
   },
   {

@@ -44,7 +44,7 @@ const DATA_CREDITS = [
   {
     title: 'The Chocolate Bar Project',
     subtitle: 'Details of craft bars',
-    url: 'https://github.com/casesandberg/chocolatebarproject.com',
+    url: 'https://chocolatebarproject.com',
   },
 ];
 

@@ -10,6 +10,8 @@ import { RADIUS, SPACING } from '../../theme.js';
 import { VerifyEmailCard } from './VerifyEmailCard.js';
 
 const AVATAR_SIZE = 56;
+/** An address has no spaces to wrap at. */
+const MAX_NAME_FONT_SCALE = 1.6;
 
 function Avatar({ email }) {
   const { colors } = useTheme();
@@ -35,7 +37,9 @@ export function AccountHeader({ user }) {
       <View style={styles.header}>
         {!isLargeText && <Avatar email={user.email} />}
         <View accessible style={styles.texts}>
-          <AppText variant="titleMedium">{user.email ?? user.phoneNumber}</AppText>
+          <AppText variant="titleMedium" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+            {user.email ?? user.phoneNumber}
+          </AppText>
           <AppText variant="bodySmall" tone="onSurfaceVariant">
             {data ? `Tasting since ${formatDate(data.account.createdAt)}` : 'Signed in'}
           </AppText>

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { ListItem } from '../../components/ListItem.js';
 import { Notice } from '../../components/Notice.js';
-import { Section } from '../../components/Section.js';
 import { ROUTES } from '../../constants/routes.js';
 import { formatCount } from '../../domain/formatText.js';
 import { useAccountTask } from '../../hooks/useAccountTask.js';
 import { useAppStore, useRuntime } from '../../hooks/useRuntime.js';
 import { useSignInMethods } from '../../hooks/useSignInMethods.js';
 import { requestPasswordReset } from '../SignIn/signInOperations.js';
+import { ProfileSection } from './ProfileSection.js';
 
 function PasswordItem({ email }) {
   const runtime = useRuntime();
@@ -72,25 +71,23 @@ export function AccountSection({ user }) {
   const { hasPasskeys } = useSignInMethods();
 
   return (
-    <Section title="Account">
-      <View>
-        {hasPasskeys && (
-          <ListItem
-            icon="account-key-outline"
-            title="Passkeys"
-            subtitle="Sign in with your face or fingerprint"
-            onPress={() => navigation.navigate(ROUTES.passkeys)}
-          />
-        )}
-        {user.email && <PasswordItem email={user.email} />}
-        <SignOutItem />
+    <ProfileSection title="Account">
+      {hasPasskeys && (
         <ListItem
-          icon="trash-can-outline"
-          tone="error"
-          title="Delete account"
-          onPress={() => navigation.navigate(ROUTES.deleteAccount)}
+          icon="account-key-outline"
+          title="Passkeys"
+          subtitle="Sign in with your face or fingerprint"
+          onPress={() => navigation.navigate(ROUTES.passkeys)}
         />
-      </View>
-    </Section>
+      )}
+      {user.email && <PasswordItem email={user.email} />}
+      <SignOutItem />
+      <ListItem
+        icon="trash-can-outline"
+        tone="error"
+        title="Delete account"
+        onPress={() => navigation.navigate(ROUTES.deleteAccount)}
+      />
+    </ProfileSection>
   );
 }

@@ -83,7 +83,6 @@ export function DeleteAccountScreen({ navigation }) {
           title="Delete your account?"
           message={`${user.email ?? user.phoneNumber} and its journal will be gone for good.`}
           actions={[{ label: 'Delete permanently', mode: 'destructive', onPress: confirmDeletion }]}
-          cancelLabel="Keep my account"
           onCancel={() => setIsConfirming(false)}
         />
       )}

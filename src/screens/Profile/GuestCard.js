@@ -7,6 +7,7 @@ import { Card } from '../../components/Card.js';
 import { Notice } from '../../components/Notice.js';
 import { WrapperFan } from '../../components/wrapper/WrapperFan.js';
 import { ROUTES } from '../../constants/routes.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useAppStore } from '../../hooks/useRuntime.js';
 import { SPACING } from '../../theme.js';
 
@@ -14,11 +15,12 @@ const ILLUSTRATION_HEIGHT = 96;
 
 export function GuestCard() {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const hasSessionEnded = useAppStore('session', (state) => state.hasSessionEnded);
 
   return (
     <Card style={styles.card}>
-      <WrapperFan height={ILLUSTRATION_HEIGHT} />
+      {!isLargeText && <WrapperFan height={ILLUSTRATION_HEIGHT} />}
       <AppText role="heading" variant="headlineSmall" isCentered>
         Remember every bar
       </AppText>

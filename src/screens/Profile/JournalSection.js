@@ -1,29 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
 import { ListItem } from '../../components/ListItem.js';
-import { Section } from '../../components/Section.js';
 import { ROUTES } from '../../constants/routes.js';
+import { ProfileSection } from './ProfileSection.js';
 
 export function JournalSection() {
   const navigation = useNavigation();
 
   return (
-    <Section title="Journal">
-      <View>
-        <ListItem
-          icon="chart-donut"
-          title="Taste profile"
-          subtitle="The flavors and origins you like"
-          onPress={() => navigation.navigate(ROUTES.tasteProfile)}
-        />
-        <ListItem
-          icon="tray-arrow-down"
-          title="Export and import"
-          subtitle="Keep a copy of your journal"
-          onPress={() => navigation.navigate(ROUTES.backup)}
-        />
-      </View>
-    </Section>
+    <ProfileSection title="Journal">
+      <ListItem
+        icon="chart-donut"
+        title="Taste profile"
+        subtitle="The flavors and origins you like"
+        onPress={() => navigation.navigate(ROUTES.tasteProfile)}
+      />
+      <ListItem
+        icon="tray-arrow-down"
+        title="Export and import"
+        subtitle="Keep a copy of your journal"
+        onPress={() => navigation.navigate(ROUTES.backup)}
+      />
+    </ProfileSection>
   );
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { ListItem } from '../../components/ListItem.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenScrollView } from '../../components/ScreenScrollView.js';
-import { Section } from '../../components/Section.js';
 import { TabHeader } from '../../components/TabHeader.js';
 import { ROUTES } from '../../constants/routes.js';
 import { useAppStore } from '../../hooks/useRuntime.js';
@@ -13,6 +12,7 @@ import { AccountHeader } from './AccountHeader.js';
 import { AccountSection } from './AccountSection.js';
 import { GuestCard } from './GuestCard.js';
 import { JournalSection } from './JournalSection.js';
+import { ProfileSection } from './ProfileSection.js';
 import { ScanQuotaCard } from './ScanQuotaCard.js';
 
 export function ProfileScreen({ navigation }) {
@@ -30,14 +30,14 @@ export function ProfileScreen({ navigation }) {
         </View>
         {user && <JournalSection />}
         {user && <AccountSection user={user} />}
-        <Section title="About">
+        <ProfileSection title="About">
           <ListItem
             icon="information-outline"
             title="About Nibnote"
-            subtitle="How scores work, data credits, privacy and terms"
+            subtitle="Scores, credits, privacy and terms"
             onPress={() => navigation.navigate(ROUTES.about)}
           />
-        </Section>
+        </ProfileSection>
       </ScreenScrollView>
     </Screen>
   );

@@ -31,7 +31,7 @@ export function ScanQuotaCard() {
         />
       </View>
       <AppText variant="bodySmall" tone="onSurfaceVariant">
-        Resets at midnight. Searching by name is always free.
+        Resets at midnight. Search is always free.
       </AppText>
     </Card>
   );

@@ -21,7 +21,7 @@ function PageLink({ path, children }) {
 export function LegalNote() {
   return (
     <AppText variant="bodySmall" tone="onSurfaceVariant" isCentered style={styles.note}>
-      By continuing you accept the <PageLink path="terms">Terms</PageLink> and the{' '}
+      Continuing accepts our <PageLink path="terms">Terms</PageLink> and{' '}
       <PageLink path="privacy">Privacy policy</PageLink>.
     </AppText>
   );

@@ -13,7 +13,7 @@ export function PhoneNumberStep() {
   return (
     <StepLayout
       title="What's your number?"
-      message="We'll text you a code. A phone number has its own account, separate from an e-mail address."
+      message="We'll text you a code. Accounts by phone and by e-mail are separate."
     >
       <FormTextField
         control={form.control}

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { ScreenScrollView } from '../../components/ScreenScrollView.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { SPACING } from '../../theme.js';
 
 /** Leaves room for the submit button between the focused field and the keyboard. */
@@ -12,11 +13,12 @@ const KEYBOARD_CLEARANCE = 120;
 /** The first step has an `illustration` and closes the prompt; the others go back. */
 export function StepLayout({ illustration, title, message, children }) {
   const isFirstStep = Boolean(illustration);
+  const isLargeText = useIsLargeText();
   return (
     <Screen isModal>
       <ScreenHeader isModal={isFirstStep} />
       <ScreenScrollView bottomOffset={KEYBOARD_CLEARANCE} contentContainerStyle={styles.content}>
-        {illustration}
+        {!isLargeText && illustration}
         <View style={styles.heading}>
           <AppText role="heading" variant="headlineMedium" isCentered={isFirstStep}>
             {title}
