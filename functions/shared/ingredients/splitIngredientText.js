@@ -39,7 +39,7 @@ function removeMarkup(text) {
     .replace(/&gt;/g, '>')
     .replace(/&amp;/g, '&')
     .replace(/([^,\s]) *\r?\n *[*°º¹²³†‡]/g, '$1. ')
-    .replace(/&quot;|[_*°º¹²³†‡®™"]/g, '')
+    .replace(/&quot;|\*o\b|[_*°º¹²³†‡®™"]/g, '')
     .replace(/\n/g, lineSeparator)
     .replace(/\s+/g, ' ')
     .replace(/\( ?\)/g, '')
@@ -53,7 +53,7 @@ function splitBefore(text, pattern) {
 }
 
 function formatIngredient(item) {
-  const text = item.replace(ITEM_PREFIX_PATTERN, '').replace(/[\s:+([-]+$/, '');
+  const text = item.replace(ITEM_PREFIX_PATTERN, '').replace(/[\s:+'’“”([-]+$/, '');
   const isUpperCase = text === text.toUpperCase() && !ACRONYM_PATTERN.test(text);
   const casedText = isUpperCase ? text.toLowerCase() : text;
   return casedText.charAt(0).toUpperCase() + casedText.slice(1);

@@ -20,7 +20,11 @@ export function ComparedScore({ bar, maxFontScale }) {
   const band = bar.score === null ? null : getScoreBand(bar.score);
 
   return (
-    <Card accessible aria-label={`${bar.name}: ${describeScore(bar)}`} style={styles.card}>
+    <Card
+      accessible
+      aria-label={`${bar.name}: ${describeScore(bar)}`}
+      style={[styles.card, !band && styles.unscored]}
+    >
       {band && <ScoreRing score={bar.score} isLabelScore={isLabelScore(bar)} />}
       {band && (
         <AppText
@@ -42,10 +46,10 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 0,
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.xs,
   },
+  unscored: { justifyContent: 'center' },
   band: { marginTop: SPACING.sm },
 });

@@ -61,7 +61,9 @@ function FlavorRow({ bars, tag, intensities }) {
 
 export function FlavorComparison({ bars }) {
   const flavors = listFlavors(bars);
-  if (flavors.length === 0) return null;
+  // A bar that was cached before the purchase lacks its wheel, and would seem to have no flavors.
+  const isIncomplete = bars.some((bar) => bar.hasFlavorWheel && !bar.premiumDetail);
+  if (flavors.length === 0 || isIncomplete) return null;
 
   const isEstimated = bars.some(
     (bar) => bar.hasFlavorWheel && bar.premiumDetail?.isFlavorWheelEstimated,
