@@ -8,7 +8,7 @@ export function BarRemovalDialog({ removal: { question, removeBar, cancel } }) {
   return (
     <ConfirmDialog
       title={`Remove ${bar.name}?`}
-      message={`You can keep your ${tastings} on the bar's page and in your taste profile.`}
+      message="Kept tastings stay on the bar's page."
       actions={[
         { label: `Remove, keep ${tastings}`, onPress: () => removeBar(bar) },
         {

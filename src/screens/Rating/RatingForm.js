@@ -91,7 +91,7 @@ export function RatingForm({ bar, tastingId, prefill }) {
           <LinkCard
             icon="compass-outline"
             title="Guided tasting"
-            subtitle="Look, snap, smell, melt and finish, step by step"
+            subtitle="From the first look to the finish"
             onPress={() => navigation.replace(ROUTES.guidedTasting, { barId: bar.id })}
           />
         )}

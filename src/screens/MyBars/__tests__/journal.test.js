@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { FEATURED_BARS } from '../../../../dev/sampleCatalog/featuredBars.js';
@@ -7,7 +9,10 @@ import { enterText, pressControl, renderApp } from '../../../../dev/testing/rend
 import { setRating } from '../../../../dev/testing/setRating.js';
 import { signInThroughPrompt } from '../../../../dev/testing/signInThroughPrompt.js';
 import { HOUR_MS } from '../../../../functions/shared/durations.js';
-import { isLiveRecord } from '../../../../functions/shared/journalRecords.js';
+import { createCollectionItem, isLiveRecord } from '../../../../functions/shared/journalRecords.js';
+import { createScopedStorage, getAccountScope } from '../../../data/createScopedStorage.js';
+import { writeJournalChanges } from '../../../data/journal/journalStorage.js';
+import { createQueuedEntry } from '../../../domain/journalEntries.js';
 
 const { sambirano, piura, hazelnutMilk } = FEATURED_BARS;
 const BAR_PATH = `bars/${sambirano.id}`;
@@ -253,6 +258,38 @@ describe('My Bars', () => {
     await pressControl('Remove and delete tasting');
 
     await expectServerRecords('tastings', [{ barId: sambirano.id }]);
+  });
+
+  it('marks a rejected write, which stays in the list', async () => {
+    const { device, restart } = await renderCollection();
+    const record = createCollectionItem(randomUUID(), new Date().toISOString());
+    const entry = { kind: 'collectionItems', id: record.barId, value: createQueuedEntry(record) };
+    await writeJournalChanges(
+      createScopedStorage(device.keyValueStorage, getAccountScope(user.userId)),
+      [entry],
+    );
+
+    await restart({ path: 'my-bars' });
+
+    expect(await screen.findByText("Couldn't sync")).toBeOnTheScreen();
+    expect(screen.getByText(/They are kept on this phone/)).toBeOnTheScreen();
+  });
+
+  it('reports a corrupt record and restores it', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const { device, restart } = await renderCollection();
+    const { values } = device.keyValueStorage;
+    values.set(
+      [...values.keys()].find((key) => key.endsWith(`collectionItems/${piura.id}`)),
+      '{',
+    );
+
+    await restart({ path: 'my-bars' });
+
+    expect(
+      await screen.findByText(/^1 saved item on this phone couldn't be read/),
+    ).toBeOnTheScreen();
+    await expectRows([sambirano, piura, hazelnutMilk]);
   });
 
   it('shows a failed sync, and syncs on returning to the foreground', async () => {
