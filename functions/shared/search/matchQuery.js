@@ -6,6 +6,7 @@ import { selectCandidates } from './selectCandidates.js';
 
 const TYPE_WORDS = ['dark', 'milk', 'white'];
 const MAX_WORD_COUNT = 20;
+const MIN_WHOLE_WORD_LENGTH = 4;
 
 const GENERIC_WORD_WEIGHT = 0.25;
 /** Keeps a name made only of generic words from being fully covered by them. */
@@ -13,11 +14,17 @@ const COVERAGE_SMOOTHING = 0.2;
 const FULL_NAME_COVERAGE_WEIGHT = 0.3;
 const FRAGMENT_STRENGTH = 0.5;
 
+/** The beginning of a generic word is distinctive only as a word of its own ("mini", "minimum"). */
+function isDistinctive(postings, word) {
+  if (word.length === 1 || isGenericWord(word)) return false;
+  return !isGenericPrefix(word) || (word.length >= MIN_WHOLE_WORD_LENGTH && postings.has(word));
+}
+
 /** `fragments` are too short or too generic to select bars, but may begin a word of the name. */
-function classifyWords(words, percents) {
+function classifyWords(postings, words, percents) {
   const typeWords = words.filter((word) => TYPE_WORDS.includes(word));
   const otherWords = words.filter((word) => !TYPE_WORDS.includes(word));
-  const distinctiveWords = otherWords.filter((word) => word.length > 1 && !isGenericPrefix(word));
+  const distinctiveWords = otherWords.filter((word) => isDistinctive(postings, word));
   const hasOnlyGenericWords = distinctiveWords.length + typeWords.length + percents.length === 0;
   const selectingWords = hasOnlyGenericWords ? otherWords : distinctiveWords;
   const fragments = otherWords.filter(
@@ -82,7 +89,7 @@ function measureRelevance({ document, strength }, qualities, fragments) {
 export function matchQuery({ postings, documents }, bars, query) {
   const { words: typedWords, percents } = parseSearchText(query);
   const words = [...new Set(joinSplitWords(postings, typedWords))].slice(0, MAX_WORD_COUNT);
-  const { typeWords, selectingWords, fragments } = classifyWords(words, percents);
+  const { typeWords, selectingWords, fragments } = classifyWords(postings, words, percents);
   const conditions = listConditions(percents, typeWords);
   const terms = selectingWords.map((word) => expandWord(postings, word));
 

@@ -118,7 +118,7 @@ export const scenarios = [
       const { open, press, waitForText, capture } = preview;
       const bar = await findTopBar(preview);
       await open('wrapper-photo');
-      await waitForText('Fit the maker');
+      await waitForText('Point at the front');
       await capture('wrapper-camera');
       await photographLines(preview, [bar.makerName, bar.name, `${bar.cocoaPercent}%`]);
       await waitForText('Is it one of these?');

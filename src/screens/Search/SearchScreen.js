@@ -27,7 +27,7 @@ export function SearchScreen({ navigation, route }) {
   const barcodeNotice = Boolean(unmatchedBarcode) && (
     <Notice
       icon="barcode"
-      message={`Find your bar, then link barcode ${unmatchedBarcode} to it.`}
+      message="Find the bar you scanned to link its barcode."
       action={{ label: 'Dismiss', onPress: dismissBarcode }}
       style={styles.inset}
     />

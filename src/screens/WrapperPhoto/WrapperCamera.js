@@ -19,7 +19,7 @@ export function WrapperCamera({ cameraRef, isReading, onTakePhoto }) {
   return (
     <CameraScreen permission={permission} status="Doesn't use a scan" cameraRef={cameraRef}>
       <Viewfinder
-        hint={isReading ? readingHint : 'Fit the maker and the name in the frame'}
+        hint={isReading ? readingHint : 'Point at the front'}
         isBusy={isReading}
         height={VIEWFINDER_HEIGHT}
       />

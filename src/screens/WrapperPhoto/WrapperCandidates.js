@@ -34,7 +34,7 @@ export function WrapperCandidates({ wrapperText, unmatchedBarcode, retakeAction,
             <AppText role="heading" variant="headlineSmall">
               Is it one of these?
             </AppText>
-            <AppText tone="onSurfaceVariant">The closest matches to the text we read.</AppText>
+            <AppText tone="onSurfaceVariant">Closest match first.</AppText>
           </View>
         )
       }
