@@ -54,3 +54,11 @@ body {
   background: color-mix(in srgb, currentColor 14%, transparent);
   color: inherit;
 }
+
+[data-mantine-color-scheme='dark'] .mantine-SegmentedControl-root {
+  background: var(--color-surface);
+}
+
+[data-mantine-color-scheme='dark'] .mantine-SegmentedControl-indicator {
+  background: var(--mantine-color-cocoa-light);
+}

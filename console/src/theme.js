@@ -37,7 +37,12 @@ export const theme = createTheme({
     Paper: { defaultProps: { radius: 'lg' } },
     Badge: { defaultProps: { variant: 'light', tt: 'none', fw: 600, lts: 0 } },
     Table: {
-      defaultProps: { verticalSpacing: 'sm', horizontalSpacing: 'lg', highlightOnHover: true },
+      defaultProps: {
+        verticalSpacing: 'sm',
+        horizontalSpacing: 'lg',
+        highlightOnHover: true,
+        highlightOnHoverColor: 'var(--color-surface)',
+      },
     },
     InputWrapper: {
       defaultProps: { inputWrapperOrder: ['label', 'input', 'description', 'error'] },
@@ -71,6 +76,8 @@ function toCssVariables(tokens) {
     '--mantine-color-cocoa-light': tokens.primaryContainer,
     '--mantine-color-cocoa-light-hover': tokens.primaryContainer,
     '--mantine-color-cocoa-light-color': tokens.onPrimaryContainer,
+    '--mantine-color-green-light': `color-mix(in srgb, ${tokens.success} 15%, transparent)`,
+    '--mantine-color-green-light-color': tokens.success,
     '--mantine-color-red-filled': tokens.error,
     '--mantine-color-red-filled-hover': tokens.onErrorContainer,
     '--mantine-color-red-text': tokens.error,

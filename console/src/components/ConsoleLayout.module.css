@@ -40,3 +40,17 @@
   box-shadow: inset 0 -3px var(--mantine-primary-color-filled);
   color: var(--mantine-color-anchor);
 }
+
+@media (max-width: 1100px) {
+  .header {
+    gap: 12px;
+  }
+
+  .link {
+    padding: 0 10px;
+  }
+
+  .link svg {
+    display: none;
+  }
+}

@@ -29,6 +29,12 @@ export function DataTable({ columns, children }) {
 export function TablePagination({ pageNumber, pageSize, totalCount, onChange }) {
   const firstNumber = formatNumber((pageNumber - 1) * pageSize + 1);
   const lastNumber = formatNumber(Math.min(pageNumber * pageSize, totalCount));
+
+  function openPage(nextPageNumber) {
+    onChange(nextPageNumber);
+    window.scrollTo(0, 0);
+  }
+
   return (
     <Group justify="space-between">
       <Text size="sm" c="dimmed">
@@ -38,7 +44,7 @@ export function TablePagination({ pageNumber, pageSize, totalCount, onChange }) 
         hideWithOnePage
         total={Math.ceil(totalCount / pageSize)}
         value={pageNumber}
-        onChange={onChange}
+        onChange={openPage}
         getControlProps={(control) => ({ 'aria-label': `${control} page` })}
       />
     </Group>

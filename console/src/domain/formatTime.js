@@ -6,7 +6,7 @@ const UNIT_DURATIONS_MS = [
   ['minute', MINUTE_MS],
 ];
 
-const relativeFormat = new Intl.RelativeTimeFormat('en');
+const relativeFormat = new Intl.RelativeTimeFormat('en', { style: 'narrow' });
 const dateTimeFormat = new Intl.DateTimeFormat('en-GB', {
   dateStyle: 'medium',
   timeStyle: 'short',

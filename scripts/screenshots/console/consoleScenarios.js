@@ -54,13 +54,15 @@ async function captureCatalog({ page, capture, openPath }) {
   await openPath(`/catalog/${FEATURED_BARS.sambirano.id}`);
   await capture('bar', 'Score override');
   await page.getByRole('switch').check();
-  await page.getByLabel('Image URL').scrollIntoViewIfNeeded();
+  await page
+    .getByRole('region', { name: 'Flavor' })
+    .evaluate((section) => section.scrollIntoView());
   await capture('bar-edited', 'Unsaved changes');
   await clickButton(page, 'Revert');
 }
 
 async function captureLists({ page, capture, openPath }) {
-  await openPath('/makers');
+  await page.getByRole('link', { name: 'Makers' }).click();
   await capture('makers', 'Actions');
   await clickButton(page, 'Edit');
   await capture('maker-edit', 'Edit maker');

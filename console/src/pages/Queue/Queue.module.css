@@ -42,7 +42,7 @@
 .columns {
   display: grid;
   flex: 1;
-  gap: 28px;
+  gap: 20px 28px;
   align-content: start;
   align-items: start;
   padding: 20px 24px 24px;
@@ -52,10 +52,13 @@
   grid-column: 1 / -1;
 }
 
-@container (min-width: 620px) {
+@container (560px <= width < 940px) {
   .columns {
-    grid-template-columns: repeat(2, minmax(0, 1fr));
-    row-gap: 20px;
+    grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
+  }
+
+  .columns > :last-child {
+    grid-column: 1 / -1;
   }
 }
 

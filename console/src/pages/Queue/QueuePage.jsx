@@ -1,11 +1,11 @@
-import { Button } from '@mantine/core';
+import { Button, Center } from '@mantine/core';
 import { useQueryClient } from '@tanstack/react-query';
-import { IconChecks } from '@tabler/icons-react';
 import { Link, Navigate, useNavigate, useParams } from 'react-router';
 
 import { QueryState, RowsSkeleton } from '../../components/QueryState.jsx';
 import { StateMessage } from '../../components/StateMessage.jsx';
 import { useShortcuts } from '../../components/useShortcuts.js';
+import { WrapperFan } from '../../components/WrapperFan.jsx';
 import { usePendingSubmissions } from '../../data/usePendingSubmissions.js';
 import classes from './Queue.module.css';
 import { QueueList } from './QueueList.jsx';
@@ -14,15 +14,17 @@ import { SubmissionReview } from './SubmissionReview.jsx';
 
 function EmptyQueue() {
   return (
-    <StateMessage
-      icon={IconChecks}
-      title="All caught up"
-      text="No submission is waiting. Shoppers are still scanning bars that the catalog does not know."
-    >
-      <Button component={Link} to="/unmatched" variant="light">
-        See unmatched barcodes
-      </Button>
-    </StateMessage>
+    <Center mih="75vh">
+      <StateMessage
+        illustration={<WrapperFan height={170} />}
+        title="All caught up"
+        text="No submission is waiting. Linking an unmatched barcode is the next best way to help shoppers."
+      >
+        <Button component={Link} to="/unmatched" variant="light">
+          See unmatched barcodes
+        </Button>
+      </StateMessage>
+    </Center>
   );
 }
 
