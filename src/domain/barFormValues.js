@@ -31,6 +31,7 @@ export const BAR_FORM_ERROR_MESSAGES = {
   origins: `Choose up to ${MAX_SUBMITTED_ORIGIN_COUNT} origins from the list.`,
   ingredients: `Shorten this to ${formatNumber(MAX_INGREDIENTS_LENGTH)} characters.`,
 };
+const MISSING_NAME_MESSAGE = "Enter the bar's name.";
 const STORE_CODE_MESSAGE = "That's the store's own code. Enter the maker's, or leave this empty.";
 
 /** Text that is not a whole number is returned unchanged, for the schema to refuse. */
@@ -53,8 +54,9 @@ export function findBarFormErrors(values) {
   const { error } = barFieldsSchema.safeParse(toUnparsedFields(values));
   const fields = error?.issues.map(({ path }) => path[0]) ?? [];
   const errors = Object.fromEntries(fields.map((field) => [field, BAR_FORM_ERROR_MESSAGES[field]]));
-  const isStoreCode = parseBarcode(values.barcode).status === 'storeCode';
-  return isStoreCode ? { ...errors, barcode: STORE_CODE_MESSAGE } : errors;
+  if (values.name.trim() === '') errors.name = MISSING_NAME_MESSAGE;
+  if (parseBarcode(values.barcode).status === 'storeCode') errors.barcode = STORE_CODE_MESSAGE;
+  return errors;
 }
 
 /** Returns the values for editing `submission`. A link has no facts of its own but the barcode. */

@@ -37,25 +37,19 @@ function createActions({ api, services }, { store, repository, sender, mediaStor
     return createDraft(draftId, { values, photoUrl: keepsPhoto ? previous.photoUrl : null });
   }
 
-  async function queueAndSend(draft) {
-    const queuedDraft = { ...draft, isQueued: true };
-    await repository.putDraft(queuedDraft);
-    return sender.sendDraft(queuedDraft);
-  }
-
   return {
     holdDraft: sender.holdDraft,
     sendQueuedDrafts: sender.sendQueuedDrafts,
 
     /** An edit takes a draft out of the queue, since its values may no longer be valid. */
     saveDraft: (draftId, values) => repository.putDraft(reviseDraft(draftId, values)),
-    submitDraft: (draftId, values) => queueAndSend(reviseDraft(draftId, values)),
+    submitDraft: (draftId, values) => sender.sendDraft(reviseDraft(draftId, values)),
 
     /** The caller shows a refusal at once, and a link has nothing to edit, so none is kept. */
     async linkBarcode(bar, barcode) {
       const values = { ...EMPTY_BAR_FORM_VALUES, barcode };
       const draft = createDraft(services.createUuid(), { values, linkedBar: bar });
-      const outcome = await queueAndSend(draft);
+      const outcome = await sender.sendDraft(draft);
       if (outcome.status === 'refused') await repository.removeDraft(draft.id);
       if (outcome.status === 'queued') sender.sendQueuedDrafts();
       return outcome;

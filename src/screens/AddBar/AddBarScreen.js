@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '../../components/AppButton.js';
@@ -7,8 +8,9 @@ import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { ScreenScrollView } from '../../components/ScreenScrollView.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useAppStore } from '../../hooks/useRuntime.js';
-import { SPACING } from '../../theme.js';
+import { GUTTER, SPACING } from '../../theme.js';
 import { DiscardDraftButton } from '../Submissions/DiscardDraftButton.js';
 import { BarFormFields } from './BarFormFields.js';
 import { SubmitStatus } from './SubmitStatus.js';
@@ -25,19 +27,38 @@ export function AddBarScreen({ navigation, route }) {
   const isUnsaved = useAppStore('submission', (state) => state.unsavedIds.includes(draftId));
   const discardDraft = useAppStore('submission', (state) => state.discardDraft);
   const hasNoDraftRef = useDraftExit(draftId);
+  const scrollViewRef = useRef(null);
+  // Large text would let a pinned status cover the form, so it then scrolls with the fields.
+  const isStatusPinned = !useIsLargeText();
 
+  function handleSubmit() {
+    if (!isStatusPinned) scrollViewRef.current.scrollTo({ y: 0, animated: false });
+    submit();
+  }
+
+  const status = (
+    <SubmitStatus
+      control={form.control}
+      draftId={draftId}
+      isUnchanged={isUnchanged}
+      onRetry={submit}
+      style={isStatusPinned && styles.pinnedStatus}
+    />
+  );
   return (
     <Screen>
       <ScreenHeader title={route.params?.submissionId ? 'Edit your bar' : 'Add a bar'} isModal>
-        <AppButton isCompact label="Submit" isLoading={isSending} onPress={submit} />
+        <AppButton
+          isCompact
+          label="Submit"
+          isLoading={isSending}
+          onPress={handleSubmit}
+          style={styles.submit}
+        />
       </ScreenHeader>
-      <SubmitStatus
-        control={form.control}
-        draftId={draftId}
-        isUnchanged={isUnchanged}
-        onRetry={submit}
-      />
-      <ScreenScrollView>
+      {isStatusPinned && status}
+      <ScreenScrollView ref={scrollViewRef}>
+        {!isStatusPinned && status}
         {Boolean(reviewNote) && <Notice icon="comment-text-outline" message={reviewNote} />}
         <View style={[styles.fields, isSending && styles.locked]}>
           <BarFormFields
@@ -66,6 +87,8 @@ export function AddBarScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  submit: { marginRight: SPACING.sm },
+  pinnedStatus: { marginHorizontal: GUTTER.detail, marginVertical: SPACING.xs },
   fields: { gap: SPACING.xl },
   locked: { opacity: 0.5, pointerEvents: 'none' },
 });

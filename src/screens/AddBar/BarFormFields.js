@@ -20,7 +20,7 @@ export function BarFormFields({ form, draftId, isLocked, onLinked }) {
         {...inputProps}
         name="barcode"
         label="Barcode"
-        hint="Check it against the digits on the wrapper."
+        hint="Should match the digits on the wrapper."
         inputMode="numeric"
       />
       <MakerField form={form} editable={!isLocked} />

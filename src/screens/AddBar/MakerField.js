@@ -64,7 +64,7 @@ export function MakerField({ form, editable }) {
       <TextField
         ref={ref}
         label="Maker"
-        placeholder="Find a maker, or type a new one"
+        placeholder="Find or add one"
         hint={getHint(selectedMaker, suggestions)}
         error={fieldState.error?.message}
         value={value}

@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice.js';
 import { SlowNotice } from '../../components/SlowNotice.js';
 import { useOpenBar } from '../../hooks/useOpenBar.js';
 import { useAppStore } from '../../hooks/useRuntime.js';
-import { GUTTER, SPACING } from '../../theme.js';
+import { SPACING } from '../../theme.js';
 import { describeDraftFailure } from '../Submissions/describeDraftFailure.js';
 
 const FIELD_NAMES = {
@@ -20,9 +20,9 @@ const FIELD_NAMES = {
   ingredients: 'ingredients',
 };
 
-function UploadProgress({ fraction }) {
+function UploadProgress({ fraction, style }) {
   return (
-    <View style={[styles.status, styles.progress]}>
+    <View style={[styles.progress, style]}>
       <AppText variant="bodySmall" tone="onSurfaceVariant">
         Uploading the photo… {Math.round(fraction * 100)}%
       </AppText>
@@ -31,9 +31,10 @@ function UploadProgress({ fraction }) {
   );
 }
 
-function FailureNotice({ failure, onRetry }) {
+function FailureNotice({ failure, isSafeToClose, onRetry, style }) {
   const openBar = useOpenBar();
   const { existingBar } = failure;
+  const cause = describeDraftFailure(failure);
   const action = existingBar
     ? { label: 'Open bar', onPress: () => openBar(existingBar) }
     : { label: 'Retry', onPress: onRetry };
@@ -41,39 +42,48 @@ function FailureNotice({ failure, onRetry }) {
     <Notice
       isError={!existingBar}
       icon={existingBar ? 'barcode' : undefined}
-      message={describeDraftFailure(failure)}
+      message={isSafeToClose ? `${cause} If you close this, we'll send it later.` : cause}
       action={action}
-      style={styles.status}
+      style={style}
     />
   );
 }
 
-/** Sits under the header, so that the result of Submit shows wherever the form is scrolled. */
-export function SubmitStatus({ control, draftId, isUnchanged, onRetry }) {
+/** The progress or the result of Submit. */
+export function SubmitStatus({ control, draftId, isUnchanged, onRetry, style }) {
   const { errors } = useFormState({ control });
   const progress = useAppStore('submission', (state) => state.progressById[draftId]);
   const draft = useAppStore('submission', (state) => state.drafts[draftId]);
   const isUnsaved = useAppStore('submission', (state) => state.unsavedIds.includes(draftId));
   const invalidFields = Object.keys(FIELD_NAMES).filter((field) => errors[field]);
 
-  if (progress?.uploadFraction === null) return <SlowNotice style={styles.status} />;
-  if (progress) return <UploadProgress fraction={progress.uploadFraction} />;
+  if (progress?.uploadFraction === null) return <SlowNotice style={style} />;
+  if (progress) return <UploadProgress fraction={progress.uploadFraction} style={style} />;
   if (invalidFields.length > 0) {
     const message = `Check the ${invalidFields.map((field) => FIELD_NAMES[field]).join(', ')}.`;
-    return <Notice isError message={message} style={styles.status} />;
+    return <Notice isError message={message} style={style} />;
   }
-  if (draft?.failure) return <FailureNotice failure={draft.failure} onRetry={onRetry} />;
+  if (draft?.failure) {
+    const isSafeToClose = draft.isQueued && !isUnsaved;
+    return (
+      <FailureNotice
+        failure={draft.failure}
+        isSafeToClose={isSafeToClose}
+        onRetry={onRetry}
+        style={style}
+      />
+    );
+  }
   if (isUnsaved) {
     const message = "Your phone's storage is full. Keep this open until the bar is sent.";
-    return <Notice isError message={message} style={styles.status} />;
+    return <Notice isError message={message} style={style} />;
   }
   if (isUnchanged && !draft) {
-    return <Notice message="Change something before you send it again." style={styles.status} />;
+    return <Notice message="Change something before you send it again." style={style} />;
   }
   return null;
 }
 
 const styles = StyleSheet.create({
-  status: { marginHorizontal: GUTTER.detail, marginBottom: SPACING.sm },
   progress: { gap: SPACING.xs },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ROUTES } from '../../constants/routes.js';
 import { BAR_FORM_ERROR_MESSAGES } from '../../domain/barFormValues.js';
@@ -50,6 +51,10 @@ export function useBarSubmission(form, draftId) {
     }
   }
 
-  const submit = form.handleSubmit((values) => requireAccount('addBar', () => sendValues(values)));
-  return { submit: () => submit(), isUnchanged };
+  function submitValidValues(values) {
+    Keyboard.dismiss();
+    requireAccount('addBar', () => sendValues(values));
+  }
+
+  return { submit: () => form.handleSubmit(submitValidValues)(), isUnchanged };
 }

@@ -11,7 +11,7 @@ const STATUSES = {
   refused: { label: 'Not sent', icon: 'alert-circle-outline', tone: 'error' },
   pending: { label: 'Pending review', icon: 'clock-outline', tone: 'primary' },
   approved: { label: 'Approved', icon: 'check-circle', tone: 'success' },
-  merged: { label: 'Merged', icon: 'check-circle', tone: 'success' },
+  merged: { label: 'Merged with a listed bar', icon: 'check-circle', tone: 'success' },
   rejected: { label: 'Rejected', icon: 'close-circle-outline', tone: 'error' },
 };
 

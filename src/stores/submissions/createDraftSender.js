@@ -52,6 +52,7 @@ export function createDraftSender(runtime, { store, repository, mediaStore }) {
   async function attemptSend(draft) {
     const { userId } = store.getState();
     setProgress(draft.id, { uploadFraction: null });
+    await repository.putDraft({ ...draft, isQueued: true });
     const outcome = await requestOutcome(draft, userId);
     // After a sign-out the draft stays queued in its account, and the repeated request is harmless.
     if (!isStopped && store.getState().userId === userId) {
@@ -63,7 +64,10 @@ export function createDraftSender(runtime, { store, repository, mediaStore }) {
     return outcome;
   }
 
-  /** Resolves to `{ status: 'sent', submission }` or `{ status: 'queued' | 'refused', failure }`. */
+  /**
+   * Stores `draft` as queued, then sends it. Resolves to `{ status: 'sent', submission }` or
+   * `{ status: 'queued' | 'refused', failure }`.
+   */
   function sendDraft(draft) {
     if (!attemptsById.has(draft.id)) {
       const attempt = attemptSend(draft).finally(() => attemptsById.delete(draft.id));

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeMediaStore } from '../../../../dev/fakes/createFakeMediaStore.js';
 import { FEATURED_BARS } from '../../../../dev/sampleCatalog/featuredBars.js';
@@ -33,6 +33,10 @@ async function fillRequiredFields() {
 
 async function listSubmissions() {
   return (await user.call('listSubmissions')).submissions;
+}
+
+function listDraftKeys(device) {
+  return [...device.keyValueStorage.values.keys()].filter((key) => key.includes('Drafts/'));
 }
 
 async function submitThroughApi(device) {
@@ -159,22 +163,68 @@ describe('Add bar', () => {
     await pressControl('Close');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+    device.keyValueStorage.isFull = false;
     warn.mockRestore();
   });
 
-  it('links the barcode to a matching bar with one tap, and drops the draft', async () => {
+  it('creates no draft when an untouched form is validated and closed', async () => {
+    const { device } = await openForm();
+    await pressControl('Submit');
+    await screen.findByText('Choose a type.');
+
+    await pressControl('Close');
+
+    await screen.findByRole('heading', { name: 'Nibnote' });
+    expect(listDraftKeys(device)).toEqual([]);
+  });
+
+  it('lists the draft of a closed form until it is discarded', async () => {
+    const { device } = await renderApp({ user, path: SUBMISSIONS_PATH });
+    await pressControl('Add a bar');
+    await enterText('Name', BAR_NAME);
+    await pressControl('Close');
+    await screen.findByText('Continue');
+
+    await pressControl('Discard draft');
+    await pressControl('Discard');
+
+    await screen.findByText("Found a bar we don't know?");
+    expect(listDraftKeys(device)).toEqual([]);
+  });
+});
+
+describe('This is my bar', () => {
+  async function expectLinkOnPress({ id, name }) {
+    const [bestMatch] = await screen.findAllByRole('button', { name: `This is my bar: ${name}` });
+    fireEvent.press(bestMatch);
+
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+    expect(await listSubmissions()).toMatchObject([{ kind: 'barcodeLink', barcode, barId: id }]);
+  }
+
+  it('links the barcode from the form, and drops the draft', async () => {
     const { device } = await openForm();
     await enterText('Maker', 'Casa Lumbre');
     await enterText('Name', 'Piura Blanco');
-    await pressControl('This is my bar: Piura Blanco');
 
-    expect(await screen.findByRole('heading', { name: 'Piura Blanco' })).toBeOnTheScreen();
-    expect(await listSubmissions()).toMatchObject([
-      { kind: 'barcodeLink', barcode, barId: FEATURED_BARS.piura.id },
-    ]);
-    await waitFor(() =>
-      expect([...device.keyValueStorage.values.keys()].join()).not.toMatch(/Drafts/),
-    );
+    await expectLinkOnPress(FEATURED_BARS.piura);
+    expect(listDraftKeys(device)).toEqual([]);
+  });
+
+  it('links the barcode from a search by name after a failed scan', async () => {
+    const { device } = await renderApp({ user, path: 'scan' });
+    await scanBarcode(device, barcode);
+    await pressControl('Search by name');
+    await enterText('Search bars', 'Casa Lumbre Piura Blanco');
+
+    await expectLinkOnPress(FEATURED_BARS.piura);
+  });
+
+  it('links the barcode from a wrapper photo', async () => {
+    await renderApp({ user, path: `wrapper-photo?unmatchedBarcode=${barcode}` });
+    await pressControl('Take photo');
+
+    await expectLinkOnPress(FEATURED_BARS.sambirano);
   });
 });
 
