@@ -43,7 +43,7 @@ export function CodeStep({ route }) {
 
   return (
     <StepLayout
-      title={recipient.email ? 'Check your e-mail' : 'Check your messages'}
+      title={recipient.email ? 'Check your inbox' : 'Check your messages'}
       message={`We sent a code to ${recipient.email ?? recipient.phoneNumber}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
     >
       <CodeField code={field.value} error={fieldState.error?.message} onChangeCode={changeCode} />

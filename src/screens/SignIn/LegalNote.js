@@ -21,8 +21,8 @@ function PageLink({ path, children }) {
 export function LegalNote() {
   return (
     <AppText variant="bodySmall" tone="onSurfaceVariant" isCentered style={styles.note}>
-      Continuing accepts our <PageLink path="terms">Terms</PageLink> and{' '}
-      <PageLink path="privacy">Privacy policy</PageLink>.
+      By continuing you accept our <PageLink path="terms">Terms</PageLink> and{' '}
+      <PageLink path="privacy">Privacy&nbsp;policy</PageLink>.
     </AppText>
   );
 }

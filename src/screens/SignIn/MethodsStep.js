@@ -11,6 +11,7 @@ import { useCodeRequest } from './useCodeRequest.js';
 import { FORM_SCHEMAS, useSignInForm } from './useSignInForm.js';
 
 const ILLUSTRATION_HEIGHT = 104;
+const RATING_MESSAGE = "It's safe on this phone. Sign in to add it to your journal.";
 const TITLE_BY_REASON = new Map([
   ['rate', 'Keep your rating'],
   ['save', 'Save this bar'],
@@ -19,6 +20,7 @@ const TITLE_BY_REASON = new Map([
 ]);
 
 export function MethodsStep({ navigation, route }) {
+  const { reason } = route.params;
   const task = useAccountTask();
   const form = useSignInForm(FORM_SCHEMAS.email, { email: '' });
   const submit = form.handleSubmit(useCodeRequest(task));
@@ -26,8 +28,8 @@ export function MethodsStep({ navigation, route }) {
   return (
     <StepLayout
       illustration={<WrapperFan height={ILLUSTRATION_HEIGHT} />}
-      title={TITLE_BY_REASON.get(route.params.reason) ?? 'Keep your tastings'}
-      message="Sign in or create a free account."
+      title={TITLE_BY_REASON.get(reason) ?? 'Keep your tastings'}
+      message={reason === 'rate' ? RATING_MESSAGE : 'Sign in or create a free account.'}
     >
       <EmailField control={form.control} enterKeyHint="send" onSubmitEditing={submit} />
       <TaskButton task={task} name="code" label="E-mail me a code" onPress={submit} />

@@ -37,7 +37,7 @@ async function signOut() {
 async function requestEmailCode(email) {
   await enterText('E-mail', email);
   await pressControl('E-mail me a code');
-  await screen.findByText('Check your e-mail');
+  await screen.findByText('Check your inbox');
   return fetchLatestCode({ email });
 }
 
