@@ -6,6 +6,12 @@ import { readStoredUser, toSessionUser, writeStoredUser } from '../data/storedUs
 import { finishUnconfirmedDeletion } from './accountDeletion.js';
 import { subscribeToValue } from './subscribeToValue.js';
 
+const EXPECTED_RELOAD_ERROR_CODES = [
+  'auth/network-request-failed',
+  'auth/user-disabled',
+  'auth/user-token-expired',
+];
+
 export const selectUserId = (state) => state.user?.id ?? null;
 
 /**
@@ -64,6 +70,8 @@ export async function createSessionStore({ services, api, stores, getAccountStor
   /** The account's data stays on the device, so unsynced writes are sent at its next sign-in. */
   function signOut() {
     adoptUser(null);
+    // Deleting the account can make Firebase end the session just before the user does.
+    store.setState({ hasSessionEnded: false });
     return runTransition(() => auth.signOut());
   }
 
@@ -76,7 +84,9 @@ export async function createSessionStore({ services, api, stores, getAccountStor
   /** Picks up a verified address. Firebase signs out a user who was deleted or revoked. */
   async function refreshUser() {
     if (!firebaseUser) return;
-    await reload(firebaseUser).catch((error) => console.warn(`reload failed with ${error.code}`));
+    await reload(firebaseUser).catch((error) => {
+      if (!EXPECTED_RELOAD_ERROR_CODES.includes(error.code)) console.warn(error);
+    });
   }
 
   const storedUser = await readStoredUser(secureStorage);
