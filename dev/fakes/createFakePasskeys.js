@@ -5,7 +5,8 @@ export function createFakePasskeys() {
   const authenticator = createSoftwareAuthenticator();
   return {
     platform: 'ios',
-    isSupported: () => true,
+    // Hermes has no Web Crypto, so a dev build on a phone hides passkeys.
+    isSupported: () => Boolean(globalThis.crypto?.subtle),
     createCredential: authenticator.createCredential,
     async signChallenge(options) {
       if (authenticator.hasCredential()) return authenticator.signChallenge(options);
