@@ -13,6 +13,11 @@ const APP_PACKAGES_TO_TRANSFORM = [
   'uuid',
 ];
 
+const SHARED_SETUP_FILES = [
+  '<rootDir>/dev/testing/setUpConnections.js',
+  '<rootDir>/dev/testing/setUpPropertyTests.js',
+];
+
 const appProject = {
   displayName: 'app',
   preset: 'jest-expo/ios',
@@ -20,10 +25,7 @@ const appProject = {
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${APP_PACKAGES_TO_TRANSFORM.join('|')})`],
-  setupFilesAfterEnv: [
-    '<rootDir>/dev/testing/setUpPropertyTests.js',
-    '<rootDir>/dev/testing/setUpAppTests.js',
-  ],
+  setupFilesAfterEnv: [...SHARED_SETUP_FILES, '<rootDir>/dev/testing/setUpAppTests.js'],
 };
 
 const nodeProject = {
@@ -41,7 +43,7 @@ const nodeProject = {
     ],
   },
   transformIgnorePatterns: ['/node_modules/(?!p-map)'],
-  setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpPropertyTests.js'],
+  setupFilesAfterEnv: SHARED_SETUP_FILES,
 };
 
 export default {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { useIsLargeText } from '../hooks/useIsLargeText.js';
 import { RADIUS, SPACING } from '../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -9,10 +10,11 @@ import { Touchable } from './Touchable.js';
 /** An inline message with an optional `action` (`{ label, onPress }`). */
 export function Notice({ message, isError, icon, action, style }) {
   const { colors } = useTheme();
+  const isStacked = useIsLargeText() && Boolean(action);
   const tone = isError ? 'onErrorContainer' : 'onPrimaryContainer';
   const backgroundColor = isError ? colors.errorContainer : colors.primaryContainer;
   return (
-    <View style={[styles.notice, { backgroundColor }, style]}>
+    <View style={[styles.notice, isStacked && styles.stacked, { backgroundColor }, style]}>
       <Icon
         name={icon ?? (isError ? 'alert-circle-outline' : 'information-outline')}
         size={20}
@@ -23,7 +25,7 @@ export function Notice({ message, isError, icon, action, style }) {
         aria-live="polite"
         variant="bodySmall"
         tone={tone}
-        style={styles.message}
+        style={[styles.message, !isStacked && styles.inlineMessage]}
       >
         {message}
       </AppText>
@@ -46,5 +48,7 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADIUS.md,
   },
-  message: { flex: 1 },
+  message: { flexGrow: 1, flexShrink: 1 },
+  inlineMessage: { flexBasis: 0 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
 });

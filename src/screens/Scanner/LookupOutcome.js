@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '../../components/AppButton.js';
 import { AppText } from '../../components/AppText.js';
@@ -8,6 +9,7 @@ import { ROUTES } from '../../constants/routes.js';
 import { getUserMessage } from '../../data/RequestError.js';
 import { useOpenTab } from '../../hooks/useOpenTab.js';
 import { useRequireAccount } from '../../hooks/useRequireAccount.js';
+import { SPACING } from '../../theme.js';
 
 function useOutcomeContent(
   { phase, barcode, submission, scanLimit, error },
@@ -36,6 +38,9 @@ function useOutcomeContent(
         message: `We don't know barcode ${barcode}. Many bars are listed without their barcode, so a search may still find it.`,
         actions: [
           searchAction,
+          createLeavingAction('Photo of wrapper', () =>
+            navigation.replace(ROUTES.wrapperPhoto, { unmatchedBarcode: barcode }),
+          ),
           createLeavingAction('Add this bar', () =>
             requireAccount('addBar', () => navigation.replace(ROUTES.addBar, { barcode })),
           ),
@@ -81,11 +86,15 @@ export function LookupOutcome({ lookup }) {
     <BottomSheet title={title} onClose={lookup.resumeScanning}>
       <SheetContent>
         <AppText tone="onSurfaceVariant">{message}</AppText>
-        {actions.map((action, index) => (
-          <AppButton key={action.label} mode={index === 0 ? 'filled' : 'tonal'} {...action} />
-        ))}
-        <AppButton mode="text" isCompact label="Scan another" onPress={lookup.resumeScanning} />
+        <View style={styles.actions}>
+          {actions.map((action, index) => (
+            <AppButton key={action.label} mode={index === 0 ? 'filled' : 'tonal'} {...action} />
+          ))}
+          <AppButton mode="text" isCompact label="Scan another" onPress={lookup.resumeScanning} />
+        </View>
       </SheetContent>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: SPACING.sm } });
