@@ -41,6 +41,7 @@ const PARSERS_BY_FIELD = {
   cocoaPercent: parseNumber,
   scoreOverride: parseNumber,
   nutrition: parseNutrition,
+  awards: (awards) => awards.map((award) => ({ ...award, level: parseText(award.level) })),
   origins: (options) => options.map(parseOriginOption),
   ingredients: (text) => text.split('\n').map(parseText).filter(Boolean),
 };
@@ -57,7 +58,7 @@ export function toFormValues(bar) {
     allergenStatement: bar.allergenStatement ?? '',
     flavorNotes: bar.flavorNotes,
     nutrition: mapNutrients((key) => bar.nutrition?.[key] ?? ''),
-    awards: bar.awards,
+    awards: bar.awards.map((award) => ({ ...award, level: award.level ?? '' })),
     imageUrl: bar.imageUrl ?? '',
     scoreOverride: bar.scoreOverride ?? '',
     curatedFlavorWheel: bar.curatedFlavorWheel,

@@ -4,11 +4,11 @@ import { useId, useState } from 'react';
 import { WRAPPER_LABEL_COLORS } from '../../../src/colors.js';
 import { getWrapperDesign } from '../../../src/components/wrapper/getWrapperDesign.js';
 
-export function WrapperDrawing({ bar, design: { pattern, palette }, height }) {
+export function WrapperDrawing({ bar, design: { pattern, palette }, height, maxWidth }) {
   const patternId = useId();
   const text = bar.cocoaPercent === null ? [...bar.name][0] : Math.round(bar.cocoaPercent);
   return (
-    <svg viewBox="0 0 100 170" height={height} aria-hidden>
+    <svg viewBox="0 0 100 170" height={height} style={{ maxWidth }} aria-hidden>
       <pattern
         id={patternId}
         width={pattern.width}
@@ -74,7 +74,7 @@ export function WrapperImage({
           onError={() => setFailedUrl(bar.imageUrl)}
         />
       ) : (
-        <WrapperDrawing bar={bar} design={design} height={height * 0.8} />
+        <WrapperDrawing bar={bar} design={design} height={height * 0.8} maxWidth="76%" />
       )}
     </Center>
   );

@@ -43,7 +43,7 @@ const FACTS = {
   nutrition: { label: 'Nutrition', format: formatNutrition },
   awards: {
     label: 'Awards',
-    format: createListFormatter(({ level, name, year }) => `${level}, ${name} ${year}`, '; '),
+    format: createListFormatter(({ level, name, year }) => joinDetails([name, year, level]), '; '),
   },
   imageUrl: { label: 'Photo', format: formatImageUrl },
   expertTasting: {

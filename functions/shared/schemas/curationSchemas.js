@@ -50,7 +50,7 @@ const nutritionSchema = z.object({
 const awardSchema = z.object({
   name: nameSchema,
   year: createIntegerSchema(1900, 2100),
-  level: nameSchema,
+  level: nameSchema.nullable(),
 });
 
 const flavorWheelSchema = createListSchema(

@@ -1,3 +1,4 @@
+import { formatGtin } from '../../shared/barcode.js';
 import { stageBarWrite } from '../catalog/barRepository.js';
 import { buildBar } from '../catalog/buildBar.js';
 import { ApiError, createFieldError } from '../http/ApiError.js';
@@ -27,6 +28,10 @@ function assertUndecided({ id, status, submittedAt }, input) {
   }
 }
 
+function toAuditSubject({ kind, barId, name, barcodes }) {
+  return { id: barId, name: kind === 'newBar' ? name : `Barcode ${formatGtin(barcodes[0])}` };
+}
+
 /**
  * Commits one decision. `stageDecision(transaction, submission)` adds the writes of bars and
  * photos, and returns `{ fields, entry }`: the submission's new fields and the audit entry.
@@ -41,7 +46,7 @@ function decideSubmission(services, caller, input, stageDecision) {
 
     const submission = { ...previous, ...fields, decidedAt: getNow().toISOString() };
     transaction.set(reference, submission);
-    const subject = { id: submission.barId, name: submission.name };
+    const subject = toAuditSubject(submission);
     stageAuditEntry(services, caller, transaction, { subject, ...entry });
     return { submission: toAnonymousSubmission(submission) };
   });
@@ -103,10 +108,10 @@ async function stagePendingBarMerge({ firestore }, transaction, submission, inpu
 export function approveSubmission(services, caller, input) {
   return decideSubmission(services, caller, input, async (transaction, submission) => {
     const stageWrites = submission.kind === 'newBar' ? stagePublication : stageLink;
-    const { fields, changes } = await stageWrites(services, transaction, submission, input);
+    const { fields, ...entry } = await stageWrites(services, transaction, submission, input);
     return {
       fields: { ...fields, status: 'approved' },
-      entry: { action: 'approveSubmission', changes },
+      entry: { ...entry, action: 'approveSubmission' },
     };
   });
 }

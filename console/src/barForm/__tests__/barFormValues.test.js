@@ -23,6 +23,10 @@ it.each([
   [{ scoreOverride: 0 }, { scoreOverride: 0 }],
   [{ makerName: '  ' }, { makerName: null }],
   [{ ingredients: ' Cocoa \n\nHazelnuts 12,5%' }, { ingredients: ['Cocoa', 'Hazelnuts 12,5%'] }],
+  [
+    { awards: [{ name: 'Cup', year: 2021, level: '' }] },
+    { awards: [{ name: 'Cup', year: 2021, level: null }] },
+  ],
   [{ origins: ['Peru'] }, { origins: [{ country: 'Peru', region: null }] }],
   [{ nutrition: { energyKcal: '', fat: '', sugars: '', protein: '' } }, { nutrition: null }],
 ])('converts the edit %j to the changes %j', (editedValues, expectedChanges) => {

@@ -7,6 +7,11 @@ import { useApiMutation } from '../../data/useApiMutation.js';
 
 const DECISION_LABELS = { approved: 'Approved', merged: 'Merged', rejected: 'Rejected' };
 
+function describeDecision({ kind, status, name, barcode }) {
+  if (kind === 'newBar') return `${DECISION_LABELS[status]} “${name}”`;
+  return `${status === 'rejected' ? 'Rejected' : 'Linked'} barcode ${barcode}`;
+}
+
 /** The curator of a barcode link reviews the submitted barcode, not those that the bar has. */
 function getProposedBar(submission, bar) {
   if (submission.kind === 'newBar') return bar;
@@ -21,7 +26,7 @@ export function useReview({ submission, bar, onDone }) {
   const [dialog, setDialog] = useState(null);
 
   const mutationOptions = {
-    describeSuccess: ({ submission: { status, name } }) => `${DECISION_LABELS[status]} “${name}”`,
+    describeSuccess: (response) => describeDecision(response.submission),
     onSuccess() {
       form.markSaved();
       onDone();
