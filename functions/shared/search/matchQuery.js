@@ -33,13 +33,12 @@ function classifyWords(postings, words, percents) {
   return { typeWords, selectingWords, fragments };
 }
 
-function listConditions(percents, typeWords) {
+function listConditions({ percents, bareNumbers, typeWords }) {
+  // A number without a percent sign may instead be part of the name ("Batch 85").
   const hasPercent = ({ bar, nameWords }) =>
-    percents.some(
-      (percent) =>
-        (bar.cocoaPercent !== null && Math.abs(bar.cocoaPercent - percent) < 1) ||
-        nameWords.includes(String(percent)),
-    );
+    (bar.cocoaPercent !== null &&
+      percents.some((percent) => Math.abs(bar.cocoaPercent - percent) < 1)) ||
+    bareNumbers.some((number) => nameWords.includes(number));
   const typeConditions = typeWords.map(
     (word) =>
       ({ bar, nameWords, makerWords }) =>
@@ -87,10 +86,10 @@ function measureRelevance({ document, strength }, qualities, fragments) {
  * partial when no bar satisfies all of the query and the closest bars are returned instead.
  */
 export function matchQuery({ postings, documents }, bars, query) {
-  const { words: typedWords, percents } = parseSearchText(query);
+  const { words: typedWords, percents, bareNumbers } = parseSearchText(query);
   const words = [...new Set(joinSplitWords(postings, typedWords))].slice(0, MAX_WORD_COUNT);
   const { typeWords, selectingWords, fragments } = classifyWords(postings, words, percents);
-  const conditions = listConditions(percents, typeWords);
+  const conditions = listConditions({ percents, bareNumbers, typeWords });
   const terms = selectingWords.map((word) => expandWord(postings, word));
 
   const hasOnlyConditions = terms.length === 0 && conditions.length > 0;

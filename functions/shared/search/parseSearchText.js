@@ -10,16 +10,18 @@ function isBarePercent(word) {
 
 /**
  * Returns the normalized `words` and the `percents` of a query or wrapper text, without net
- * weights. If `text` has no percent sign, numbers from 20 to 100 are read as percentages.
+ * weights. If `text` has no percent sign, its `bareNumbers` from 20 to 100 are the percentages.
  */
 export function parseSearchText(text) {
   const words = splitWords(text.replace(PERCENT_PATTERN, ' ').replace(WEIGHT_PATTERN, ' '));
   const percents = [...text.matchAll(PERCENT_PATTERN)].map(([, digits]) =>
     Number(digits.replace(',', '.')),
   );
-  if (percents.length > 0) return { words, percents };
+  if (percents.length > 0) return { words, percents, bareNumbers: [] };
+  const bareNumbers = words.filter(isBarePercent);
   return {
     words: words.filter((word) => !isBarePercent(word)),
-    percents: words.filter(isBarePercent).map(Number),
+    percents: bareNumbers.map(Number),
+    bareNumbers,
   };
 }
