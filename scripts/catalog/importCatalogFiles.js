@@ -42,8 +42,9 @@ async function applyRecords(services, entries, reporter) {
     reporter,
   });
   const changedPlans = plans.filter((writes) => writes.some(isChanged));
-  if (changedPlans.length > 0)
+  if (changedPlans.length > 0) {
     await writeBars(firestore, changedPlans, { updateTimesById, reporter });
+  }
 
   // Earlier redirects are included, because an interrupted import may not have moved their entries.
   const redirects = changedPlans.flatMap((writes) => writes.slice(1)).map(({ bar }) => bar);

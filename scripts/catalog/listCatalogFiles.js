@@ -4,16 +4,31 @@ import path from 'node:path';
 import { ImportError } from './ImportError.js';
 
 const TABLE_FILE_PATTERN = /^[^.].*\.(csv|tsv)(\.gz)?$/i;
+const WORKBOOK_FILE_PATTERN = /\.(xls[xmb]?|ods|numbers)$/i;
+const WORKBOOK_MESSAGE = 'is a workbook; save its sheet as CSV UTF-8';
 
-async function listFilesAtPath(inputPath) {
-  if (!(await stat(inputPath)).isDirectory()) return [inputPath];
+async function listDirectoryFiles(directory, reporter) {
+  const fileNames = (await readdir(directory)).sort();
+  for (const fileName of fileNames.filter((name) => WORKBOOK_FILE_PATTERN.test(name))) {
+    reporter.reportSkip(fileName, `it ${WORKBOOK_MESSAGE}`);
+  }
+  const tableNames = fileNames.filter((name) => TABLE_FILE_PATTERN.test(name));
+  if (tableNames.length === 0) throw new ImportError(`${directory} has no .csv or .tsv file`);
+  return tableNames.map((fileName) => path.join(directory, fileName));
+}
 
-  const fileNames = (await readdir(inputPath)).filter((name) => TABLE_FILE_PATTERN.test(name));
-  if (fileNames.length === 0) throw new ImportError(`${inputPath} has no .csv or .tsv file`);
-  return fileNames.sort().map((fileName) => path.join(inputPath, fileName));
+async function listFilesAtPath(inputPath, reporter) {
+  if ((await stat(inputPath)).isDirectory()) return listDirectoryFiles(inputPath, reporter);
+  if (WORKBOOK_FILE_PATTERN.test(inputPath)) {
+    throw new ImportError(`${inputPath} ${WORKBOOK_MESSAGE}`);
+  }
+  return [inputPath];
 }
 
 /** Returns `paths` with each directory replaced by the table files directly inside it. */
-export async function listCatalogFiles(paths) {
-  return (await Promise.all(paths.map(listFilesAtPath))).flat();
+export async function listCatalogFiles(paths, reporter) {
+  const fileLists = await Promise.all(
+    paths.map((inputPath) => listFilesAtPath(inputPath, reporter)),
+  );
+  return fileLists.flat();
 }

@@ -50,7 +50,7 @@ async function readHeaderCandidates(filePath) {
   for (const delimiter of DELIMITERS) {
     const csvOptions = { delimiter, quote: false, to_line: MAX_HEADER_LINE_NUMBER };
     for await (const { cells, lineNumber } of readQuotedRows(filePath, csvOptions)) {
-      const columns = cells.map((cell) => splitWords(cell).join('_'));
+      const columns = cells.map((cell) => splitWords(cell.replace('%', ' percent')).join('_'));
       candidates.push({ delimiter, lineNumber, columns });
       if (lineNumber >= MAX_HEADER_LINE_NUMBER) break;
     }
@@ -77,7 +77,9 @@ function findHeader(filePath, candidates, formats) {
       `${filePath}:${header.lineNumber} lacks columns of ${header.format.name}: ${missingColumns.join(', ')}`,
     );
   }
-  throw new ImportError(`${filePath} has no header row of a format in docs/catalog.md`);
+  throw new ImportError(
+    `${filePath} has no header row of a format in docs/catalog.md, or is not saved as CSV UTF-8`,
+  );
 }
 
 /**

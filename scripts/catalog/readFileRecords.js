@@ -5,29 +5,9 @@ import { CsvError } from 'csv-parse';
 import { FORMATS } from './formats/formats.js';
 import { ImportError } from './ImportError.js';
 import { openTable } from './openTable.js';
+import { parseTableRow } from './parseTableRow.js';
 
 const PROGRESS_INTERVAL_ROWS = 100_000;
-
-function normalizeCell(cell = '') {
-  return cell
-    .normalize()
-    .replace(/\s+/g, ' ')
-    .replace(/[\p{Cc}\u200b]/gu, '')
-    .trim();
-}
-
-function parseCells({ format, columns }, rawCells, context) {
-  const cells = rawCells.map((cell) => normalizeCell(cell));
-  if (cells.every((cell) => cell === '')) return {};
-  if (cells.slice(columns.length).some((cell) => cell !== '')) {
-    return { skipReason: `${cells.length} cells for ${columns.length} columns; check the quotes` };
-  }
-  const row = Object.fromEntries(format.optionalColumns.map((column) => [column, '']));
-  columns.forEach((column, index) => {
-    row[column] = cells[index] ?? '';
-  });
-  return format.parseRow(row, context);
-}
 
 function assertColumnsValid(filePath, { format, columns }, reporter) {
   const knownColumns = [...format.requiredColumns, ...format.optionalColumns];
@@ -37,7 +17,10 @@ function assertColumnsValid(filePath, { format, columns }, reporter) {
       throw new ImportError(`${filePath} has the column "${column}" twice`);
     }
     if (!isKnown && column !== '' && format.reportsUnknownColumns) {
-      reporter.reportWarning(path.basename(filePath), `ignored the unknown column "${column}"`);
+      reporter.reportWarning(
+        path.basename(filePath),
+        `ignored the unknown column "${column}", expected one of ${knownColumns.join(', ')}`,
+      );
     }
   }
 }
@@ -62,8 +45,8 @@ async function readTableRecords(filePath, { keepsImageUrls, reporter }) {
 
     const location = `${fileName}:${lineNumber}`;
     const reportWarning = (message) => reporter.reportWarning(location, message);
-    const context = { fileName, keepsImageUrls, reportWarning };
-    const { record, skipReason } = parseCells(table, cells, context);
+    const context = { fileName, location, keepsImageUrls, reportWarning };
+    const { record, skipReason } = parseTableRow(table, cells, context);
     if (record) entries.push({ record, location });
     if (skipReason) {
       counts.skippedCount += 1;

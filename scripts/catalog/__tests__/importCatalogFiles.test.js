@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 
 import { createApiCaller } from '../../../dev/testing/createApiCaller.js';
+import { createTasting } from '../../../dev/testing/createTasting.js';
+import { createTestUser } from '../../../dev/testing/createTestUser.js';
 import { describeWithRealCatalog } from '../../../dev/testing/describeWithRealCatalog.js';
-import { startApiServer } from '../../../dev/testing/startApiServer.js';
+import { startEmptyApiServer } from '../../../dev/testing/startEmptyApiServer.js';
 import { storeTestBar } from '../../../dev/testing/storeTestBar.js';
 import {
   getBarcodeReference,
@@ -14,6 +16,7 @@ import {
 } from '../../../functions/src/catalog/barRepository.js';
 import { buildBar } from '../../../functions/src/catalog/buildBar.js';
 import { getMakerReference } from '../../../functions/src/catalog/makerRepository.js';
+import { getRecordCollection } from '../../../functions/src/journal/journalRepository.js';
 import { importCatalogFiles } from '../importCatalogFiles.js';
 import {
   createCatalogFiles,
@@ -26,13 +29,11 @@ import {
 
 const NO_CHANGES = { createdCount: 0, updatedCount: 0, mergedCount: 0 };
 const { writeRows } = createCatalogFiles();
-let projectId;
 let server;
 let firestore;
 
 async function startEmptyServer() {
-  projectId = `demo-${randomUUID().slice(0, 8)}`;
-  server = await startApiServer({ projectId });
+  server = await startEmptyApiServer();
   firestore = server.services.firestore;
 }
 
@@ -99,6 +100,19 @@ describe('importCatalogFiles', () => {
     expect(await importRows(createLinkRow(createGtin(1)))).toMatchObject({ mergedCount: 1 });
     expect(await readBar(firestore, reviewBar.id)).toMatchObject({ id: productBar.id, score: 75 });
     expect(await importRows(createReviewRow())).toMatchObject(NO_CHANGES);
+  });
+
+  it('moves the tastings of a duplicate to the surviving bar', async () => {
+    const [productBar] = (await importRows(createProductRow())).bars;
+    const { bars } = await importRows(createReviewRow());
+    const tasting = createTasting({ barId: bars.find(({ id }) => id !== productBar.id).id });
+    const user = await createTestUser({ apiUrl: server.apiUrl });
+    await user.call('saveTasting', { tasting });
+
+    await importRows(createLinkRow(createGtin(1)));
+
+    const tastings = getRecordCollection(firestore, user.userId, 'tastings');
+    expect((await tastings.doc(tasting.id).get()).get('barId')).toBe(productBar.id);
   });
 
   it('updates only the facts that no curator edited', async () => {
@@ -197,7 +211,11 @@ describeWithRealCatalog('the real catalog', () => {
   async function runImportCommand() {
     const { stderr } = await promisify(execFile)(
       process.execPath,
-      ['scripts/importCatalog.js', `--project=${projectId}`, process.env.CATALOG_DIRECTORY],
+      [
+        'scripts/importCatalog.js',
+        `--project=${firestore.projectId}`,
+        process.env.CATALOG_DIRECTORY,
+      ],
       { env: process.env },
     );
     return stderr;

@@ -1,4 +1,6 @@
 import { spawnSync } from 'node:child_process';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import fc from 'fast-check';
@@ -76,6 +78,18 @@ describe('Flavors of Cacao', () => {
     expect(bar.name).toBe('Hacienda Alta with Nibs, 2017 Harvest, Batch 12');
   });
 
+  it('reports a percentage that a spreadsheet saved as a fraction', async () => {
+    const { report } = await parseFiles([writeRows(createReviewRow({ cocoa_percent: '0.7' }))]);
+
+    expect(report).toContain('ignored cocoa_percent "0.7"');
+  });
+
+  it('rejects text that is not UTF-8', async () => {
+    const row = createReviewRow({ company_manufacturer: 'Caf\ufffd' });
+
+    await expect(parseFiles([writeRows(row)])).rejects.toThrow('.csv:2 is not UTF-8');
+  });
+
   it('keeps the latest of two tastings of one bar', async () => {
     const laterRow = createReviewRow({ ref: '2', review_date: '2024', rating: '4' });
     const { bars } = await parseFiles([writeRows(laterRow, createReviewRow())]);
@@ -127,6 +141,7 @@ describe('Open Food Facts', () => {
     [{ origins: "Côte d'Ivoire" }, ["Côte d'Ivoire"]],
     [{ product_name: 'Noir vanille de Madagascar' }, []],
     [{ product_name: 'Dark with Brazil nuts' }, []],
+    [{ origins: 'Madagascar', ingredients_text: 'Cacao, vanille de Madagascar' }, []],
     [{ origins: 'Bolivie,Philippines' }, []],
     [{ origins: 'Belgium,United States' }, []],
   ])('takes only cacao origins from %j', async (cells, expectedOrigins) => {
@@ -214,7 +229,7 @@ describe('curator format', () => {
       maker_country: 'England',
       origins: 'Vietnam / Dong Nai Province; Ghana',
       cocoa_percent: '72,5 %',
-      ingredients: 'Cacao; Toffee (sugar; butter)',
+      ingredients: 'Piura, Peru cacao; Toffee (sugar; butter)',
       flavor_notes: 'Fig; Honey',
       awards: 'Pod Prize / 2021 / Gold; Pod Prize / 2022 /',
       score: '88',
@@ -228,7 +243,7 @@ describe('curator format', () => {
       barcodes: [createGtin(1), '00042563008123'],
       makerCountry: 'United Kingdom',
       cocoaPercent: 72.5,
-      ingredients: ['Cacao', 'Toffee (sugar; butter)'],
+      ingredients: ['Piura, Peru cacao', 'Toffee (sugar; butter)'],
       flavorNotes: ['fig', 'honey'],
       awards: [
         { name: 'Pod Prize', year: 2021, level: 'Gold' },
@@ -238,6 +253,73 @@ describe('curator format', () => {
       nutrition: { energyKcal: 570 },
       sources: [{ name: 'Maker website', url: null }],
     });
+  });
+
+  it.each([
+    ['commas', 'Cocoa beans, sugar', 'Fig, honey'],
+    ['line breaks', 'Cocoa beans\r\nSugar', 'Fig\nHoney'],
+  ])('splits lists that use %s', async (description, ingredients, flavorNotes) => {
+    const row = createCuratorRow({ ingredients, flavor_notes: flavorNotes });
+
+    expect((await parseFiles([writeRows(row)])).bar).toMatchObject({
+      ingredients: ['Cocoa beans', 'Sugar'],
+      flavorNotes: ['fig', 'honey'],
+    });
+  });
+
+  it('separates the allergen statement of a pasted label', async () => {
+    const row = createCuratorRow({ ingredients: 'Cocoa beans, sugar. May contain milk.' });
+
+    expect((await parseFiles([writeRows(row)])).bar).toMatchObject({
+      ingredients: ['Cocoa beans', 'Sugar'],
+      allergenStatement: 'May contain milk.',
+    });
+  });
+
+  it.each(['Batch 231018', '100% Cacao'])('keeps the name "%s"', async (name) => {
+    const row = createCuratorRow({ name, cocoa_percent: '' });
+
+    expect((await parseFiles([writeRows(row)])).bar.name).toBe(name);
+  });
+
+  it('reports a region that is not curated', async () => {
+    const { report } = await parseFiles([writeRows(createCuratorRow({ origins: 'Peru / Ghana' }))]);
+
+    expect(report).toContain('ignored the region "Ghana", which is not listed for Peru');
+  });
+
+  it('reads the column "Cocoa %"', async () => {
+    const { bar } = await parseFiles([
+      writeContent('Name,Maker,Type,Cocoa %\nFig,Quillon,dark,70'),
+    ]);
+
+    expect(bar.cocoaPercent).toBe(70);
+  });
+
+  it.each([
+    ['Fig,Quillon,dark,72,5,,', '7 cells for 6 columns'],
+    ['#N/A,Quillon,dark,72,,', 'name is the formula error #N/A'],
+  ])('skips the row %s', async (line, expectedReason) => {
+    const content = `name,maker,type,cocoa_percent,score,awards\n${line}`;
+
+    expect((await parseFiles([writeContent(content)])).report).toContain(
+      `:2: skipped: ${expectedReason}`,
+    );
+  });
+
+  it('rejects a workbook', async () => {
+    await expect(parseFiles([writeContent('PK', 'xlsx')])).rejects.toThrow('is a workbook');
+  });
+
+  it('reports a workbook in a directory', async () => {
+    const directory = path.join(path.dirname(await writeContent('')), 'workbooks');
+    await mkdir(directory);
+    await writeFile(path.join(directory, 'bars.xlsx'), 'PK');
+    await writeFile(path.join(directory, 'bars.csv'), 'name,maker,type');
+
+    expect((await parseFiles([directory])).report).toContain(
+      'bars.xlsx: skipped: it is a workbook',
+    );
   });
 
   const TABLE = 'name,maker,type\nForêt,Quillon,dark\n';
@@ -254,6 +336,7 @@ describe('curator format', () => {
 
   it.each([
     ['Windows-1252', Buffer.from(TABLE, 'latin1'), 'save it as CSV UTF-8'],
+    ['UTF-16BE', Buffer.from(`\ufeff${TABLE}`, 'utf16le').swap16(), 'not saved as CSV UTF-8'],
     ['an unknown header', 'title,brand\nForest,Quillon', 'has no header row'],
     ['a missing column', 'name,type', 'lacks columns of curator format: maker'],
     ['a repeated column', 'name,maker,type,name', 'has the column "name" twice'],
@@ -266,6 +349,7 @@ describe('curator format', () => {
     ['cocoa_percent', '1000'],
     ['cocoa_percent', '0.7'],
     ['barcodes', '9.52812E+12'],
+    ['barcodes', '8938510000000'],
     ['origins', 'Atlantis'],
   ])('keeps the bar and reports the invalid %s "%s"', async (column, text) => {
     const { bars, report } = await parseFiles([writeRows(createCuratorRow({ [column]: text }))]);

@@ -7,14 +7,6 @@ const COCOA_PERCENT_PATTERN = new RegExp(
   `(?:(?<!(?:de|di|of) )${COCOA}[ :]*)?(?: (?:à|a|al|au|con|with|avec) )?(?:min\\.? )?(?<![\\d.,])(\\d{2,3}(?:[.,]\\d+)?) ?(?:%|(?= (?:de |di )?${COCOA}))(?: ?(?:min(?:imum)?\\.? )?(?:de |di |of )?${COCOA}(?! (?:nibs|butter|beans)))?(?: min(?:imum|imo)?\\b\\.?)?`,
   'giu',
 );
-const JUNK_PATTERNS = [
-  /\((?:lot|pack|x ?\d|\d+ ?x)[^)]*\)/gi,
-  /\b(?:lot de )?(?:\d+ ?x ?)?\d+(?:[.,]\d+)? ?(?:g|gr|grs|grammes|grams?|kg|oz)\b\.?(?: ?x ?\d+)?/gi,
-  /\d+[.,]\d\d ?[€$£]\S*|[€$£] ?\d+[.,]\d\d|(?<= )\?+/g,
-  /\blot de \d+\b|\bx ?\d+$|\b\d{6,}\b/gi,
-  /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u200d|\ufe0f|[\ufffd*_"«»]/gu,
-  /<\/?[a-z]+>|&(quot|nbsp)\b;?/gi,
-];
 /** "Tablette de chocolat noir" and "Dark chocolate bar" say what every entry of the catalog is. */
 const BAR_NOUN_PATTERN =
   /^(?:\d+ )?(?:tablettes?|tab|tavoletta|tableta|barre(?= (?:de )?chocolat))\b\.? ?(?:(?:de|di|au) )?|(?<=chocolate) bars?\b/gi;
@@ -63,18 +55,11 @@ function isFragment(text) {
 }
 
 /**
- * Returns a product name in title case without what a bar's card shows anyway (maker, cocoa
- * percentage) and without weights or prices. Returns '' if nothing else is in it.
+ * Returns a name in title case without what a bar's card shows anyway (maker, cocoa percentage).
+ * Returns '' if nothing else is in it.
  */
 export function cleanBarName(text, { makerName, cocoaPercent }) {
-  const withoutJunk = JUNK_PATTERNS.reduce(
-    (name, pattern) => name.replace(pattern, ' '),
-    text.replaceAll('&amp;', '&'),
-  );
-  const withoutMaker = removeMakerName(withoutJunk, makerName);
-  const name = removeCocoaPercent(
-    isFragment(withoutMaker) ? withoutJunk : withoutMaker,
-    cocoaPercent,
-  );
+  const withoutMaker = removeMakerName(text, makerName);
+  const name = removeCocoaPercent(isFragment(withoutMaker) ? text : withoutMaker, cocoaPercent);
   return toTitleCase(cleanPunctuation(cleanPunctuation(name).replace(BAR_NOUN_PATTERN, '')));
 }

@@ -1,6 +1,7 @@
+import { correctSpelling } from './correctSpelling.js';
 import { toTitleCase } from './toTitleCase.js';
 
-/** The reviewer's abbreviations and frequent typos. */
+/** The reviewer's abbreviations. */
 const REPLACEMENTS = [
   [/,? w\/ ?/g, ' with '],
   [/\b(?:b\.|batch) ?#?(?=[\dA-Z])/gi, 'Batch '],
@@ -19,11 +20,8 @@ const REPLACEMENTS = [
   [/\bDom(?:in)?\. ?Rep\b\.?|\bD\.R\./g, 'Dominican Republic'],
   [/\bMad\b\.?(?=[,;]|$)/g, 'Madagascar'],
   [/\bVen\b\.?(?=[,;)]|$)/g, 'Venezuela'],
-  [/\bCarribean\b/g, 'Caribbean'],
   [/\bGuat\./g, 'Guatemala'],
-  [/\bLimited Ed\./gi, 'Limited Edition'],
-  [/\bKerla\b/g, 'Kerala'],
-  [/\binbs\b/g, 'nibs'],
+  [/(?<= )Ed\.?(?=,|$)/gi, 'Edition'],
   // A numbered recipe is followed by codes for its roast and conche, as in "#212, LR, SC".
   [/(?<=#\d+), [LMD]R[ ,-]+[SML0-]C\b|, [LMD]R-[SML]C(?=, #)/g, ''],
   [/ ?[,;] ?/g, ', '],
@@ -35,7 +33,7 @@ const REPLACEMENTS = [
 export function cleanReviewName(text) {
   const name = REPLACEMENTS.reduce(
     (partialName, [pattern, replacement]) => partialName.replace(pattern, replacement),
-    text,
+    correctSpelling(text),
   );
   return toTitleCase(name.trim(), { keepsAcronyms: true });
 }

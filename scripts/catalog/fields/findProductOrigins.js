@@ -26,10 +26,15 @@ function listCocoaClauses(text) {
     .filter((clause) => COCOA_PATTERN.test(clause.toLowerCase()));
 }
 
-/** The `origins` column covers every ingredient, so several countries there are ambiguous. */
-function findDeclaredOrigins(originText) {
+/**
+ * The `origins` column covers every ingredient, so several countries there are ambiguous, and one
+ * that the label gives for another ingredient is not the cacao's.
+ */
+function findDeclaredOrigins(originText, ingredientText) {
   const origins = findCacaoOrigins(originText);
-  return origins.length === 1 ? origins : [];
+  if (origins.length !== 1) return [];
+  const ingredientCountries = findOriginsInText(ingredientText).map(({ country }) => country);
+  return ingredientCountries.includes(origins[0].country) ? [] : origins;
 }
 
 /** Returns the cacao origins that an Open Food Facts product states, from its surest field. */
@@ -38,7 +43,7 @@ export function findProductOrigins({ name, genericName, ingredientText, originTe
     findCacaoOrigins(name),
     findCacaoOrigins(genericName),
     findCacaoOrigins(listCocoaClauses(ingredientText).join(', ')),
-    findDeclaredOrigins(originText),
+    findDeclaredOrigins(originText, ingredientText),
   ];
   return candidates.find((origins) => origins.length > 0) ?? [];
 }

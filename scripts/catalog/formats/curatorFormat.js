@@ -1,4 +1,5 @@
 import { BAR_TYPES } from '../../../functions/shared/barTypes.js';
+import { splitIngredientText } from '../../../functions/shared/ingredients/splitIngredientText.js';
 import { MAX_INGREDIENTS_LENGTH, MAX_NAME_LENGTH } from '../../../functions/shared/limits.js';
 import { splitWords } from '../../../functions/shared/normalizeText.js';
 import { cleanBarName } from '../fields/cleanBarName.js';
@@ -6,7 +7,6 @@ import { cleanFlavorNotes } from '../fields/cleanFlavorNotes.js';
 import { cleanMakerName, createMakerKey } from '../fields/makerNames.js';
 import { parseImageUrl } from '../fields/parseImageUrl.js';
 import { parseNutrition } from '../fields/parseNutrition.js';
-import { ImportError } from '../ImportError.js';
 import { parseCuratorCells, splitList } from './parseCuratorCells.js';
 
 const DEFAULT_SOURCE = { name: 'Nibnote curators', url: null };
@@ -43,14 +43,18 @@ function createKey({ barcodes, makerName, cocoaPercent, origins }, rawName) {
   return `curator:${parts.map((part) => splitWords(part).join('')).join('/')}`;
 }
 
+/** The cell is a list, whose items may contain commas, or else the pasted text of a label. */
+function parseIngredients(row) {
+  const label = splitIngredientText(row.ingredients);
+  const isList = row.ingredients.includes(';') && !label.allergenStatement;
+  const statements = [label.allergenStatement, row.allergen_statement].filter(Boolean);
+  return {
+    ingredients: isList ? splitList(row.ingredients) : label.ingredients,
+    allergenStatement: statements.join(' ') || null,
+  };
+}
+
 function parseRow(row, context) {
-  // The decoder substitutes U+FFFD for bytes that are not UTF-8.
-  const undecodedCell = Object.values(row).find((cell) => cell.includes('\ufffd'));
-  if (undecodedCell) {
-    throw new ImportError(
-      `${context.fileName} is not UTF-8 ("${undecodedCell}"); save it as CSV UTF-8`,
-    );
-  }
   const skipReason = findSkipReason(row);
   if (skipReason) return { skipReason };
 
@@ -65,9 +69,8 @@ function parseRow(row, context) {
     ...parseCuratorCells(row, context.reportWarning),
     makerName: cleanMakerName(row.maker),
     type: row.type.toLowerCase(),
-    ingredients: splitList(row.ingredients),
-    allergenStatement: row.allergen_statement || null,
-    flavorNotes: cleanFlavorNotes(splitList(row.flavor_notes)),
+    ...parseIngredients(row),
+    flavorNotes: cleanFlavorNotes(row.flavor_notes),
     nutrition: parseNutrition(nutritionCells, context.reportWarning),
     imageUrl: parseImageUrl(row.image_url, context),
     source: getSource(row, context.fileName),
@@ -98,6 +101,7 @@ export const curatorFormat = {
     'source',
     'source_url',
   ],
+  listColumns: ['barcodes', 'origins', 'ingredients', 'flavor_notes', 'awards'],
   reportsUnknownColumns: true,
   parseRow,
 };

@@ -56,6 +56,12 @@ function parseRow(row, { reportWarning }) {
   if (!(rating >= 1 && rating <= 5)) {
     return { skipReason: `rating must be from 1 to 5, received "${row.rating}"` };
   }
+  const cocoaPercent = parseCocoaPercent(row.cocoa_percent);
+  if (row.cocoa_percent && cocoaPercent === null) {
+    reportWarning(
+      `ignored cocoa_percent "${row.cocoa_percent}", expected a percentage such as 70%`,
+    );
+  }
 
   return {
     record: {
@@ -65,10 +71,10 @@ function parseRow(row, { reportWarning }) {
       makerName,
       makerCountry: findCountry(row.company_location),
       origins: parseOrigins(row.country_of_bean_origin, name),
-      cocoaPercent: parseCocoaPercent(row.cocoa_percent),
+      cocoaPercent,
       type: 'dark',
       ingredients: parseIngredientCodes(row.ingredients, reportWarning),
-      flavorNotes: cleanFlavorNotes(row.most_memorable_characteristics.split(/[,;]/)),
+      flavorNotes: cleanFlavorNotes(row.most_memorable_characteristics),
       expertTasting: { rating, publisher: SOURCE.name, year: parseDecimal(row.review_date) },
       source: SOURCE,
     },

@@ -1,6 +1,6 @@
 import { splitIngredientText } from '../../../functions/shared/ingredients/splitIngredientText.js';
 import { MAX_INGREDIENTS_LENGTH, MAX_NAME_LENGTH } from '../../../functions/shared/limits.js';
-import { cleanBarName } from '../fields/cleanBarName.js';
+import { cleanProductName } from '../fields/cleanProductName.js';
 import { findBarType } from '../fields/findBarType.js';
 import { findCocoaPercent } from '../fields/findCocoaPercent.js';
 import { findNonBarReason } from '../fields/findNonBarReason.js';
@@ -55,7 +55,7 @@ function parseRow(row, context) {
   const { makerName } = product;
   const cocoaPercent = findCocoaPercent(product);
   const type = findBarType(product, cocoaPercent);
-  const cleanName = (text) => cleanBarName(text, { makerName, cocoaPercent });
+  const cleanName = (text) => cleanProductName(text, { makerName, cocoaPercent });
   const nutritionCells = {
     energyKcal: row.energy_kcal_100g,
     energyKj: row.energy_100g,
@@ -98,6 +98,8 @@ export const openFoodFactsFormat = {
     'sugars_100g',
     'proteins_100g',
   ],
+  // The export itself holds U+FFFD in text that contributors pasted.
+  allowsUndecodedText: true,
   unquotedExport: { delimiter: '\t', requiredText: CHOCOLATE_CATEGORY },
   parseRow,
 };

@@ -4,8 +4,10 @@ import { parseGtin } from '../fields/parseGtin.js';
 import { parseCocoaPercent, parseDecimal } from '../fields/parseNumbers.js';
 
 const AWARD_PATTERN = /^(?<name>.+?)\s*\/\s*(?<year>(?:19|20)\d\d)\s*(?:\/\s*(?<level>.*))?$/;
-/** A semicolon that is not followed by an unmatched closing parenthesis. */
-const LIST_SEPARATOR_PATTERN = /;(?![^()]*\))/;
+/** What a spreadsheet leaves of a barcode after "8.93851E+12"; 1 in 10 has a valid check digit. */
+const ROUNDED_BARCODE_PATTERN = /^[1-9]\d{5}0{6,}$/;
+/** A line break, or a semicolon that is not followed by an unmatched closing parenthesis. */
+const LIST_SEPARATOR_PATTERN = /\n|;(?![^()]*\))/;
 
 export function splitList(text) {
   return text
@@ -14,9 +16,18 @@ export function splitList(text) {
     .filter(Boolean);
 }
 
-function parseOrigin(text) {
+function parseUnroundedGtin(text) {
+  return ROUNDED_BARCODE_PATTERN.test(text) ? null : parseGtin(text).gtin;
+}
+
+function parseOrigin(text, reportWarning) {
   const [countryText, ...regionTexts] = text.split('/');
-  return resolveOrigin(countryText, regionTexts.join(' '));
+  const regionText = regionTexts.join(' ').trim();
+  const origin = resolveOrigin(countryText, regionText);
+  if (origin && regionText && !origin.region) {
+    reportWarning(`ignored the region "${regionText}", which is not listed for ${origin.country}`);
+  }
+  return origin;
 }
 
 function parseAward(text) {
@@ -32,9 +43,9 @@ function parseScore(text) {
 }
 
 const PARSERS_BY_COLUMN = {
-  barcodes: [(text) => parseGtin(text).gtin, 'a GTIN in a cell formatted as text'],
+  barcodes: [parseUnroundedGtin, 'a GTIN with all its digits; format the column as text'],
   maker_country: [findCountry, 'a country name'],
-  origins: [parseOrigin, '"Country" or "Country / Region"'],
+  origins: [parseOrigin, '"Country" or "Country / Region", separated by ";"'],
   cocoa_percent: [parseCocoaPercent, 'a percentage above 1 and at most 100'],
   awards: [parseAward, '"Name / Year / Level"'],
   score: [parseScore, 'an integer from 0 to 100'],
@@ -45,7 +56,7 @@ export function parseCuratorCells(row, reportWarning) {
   function parseValue(column, text = row[column]) {
     if (text === '') return null;
     const [parseText, expectation] = PARSERS_BY_COLUMN[column];
-    const value = parseText(text) ?? null;
+    const value = parseText(text, reportWarning) ?? null;
     if (value === null) reportWarning(`ignored ${column} "${text}", expected ${expectation}`);
     return value;
   }

@@ -19,6 +19,8 @@ function keepFirstOfEach(items, getKey) {
 }
 
 function selectName(records, type) {
+  if (records[0].format === 'curator' && records[0].name) return records[0].name;
+
   const names = [
     ...records.map((record) => record.name),
     ...records.map((record) => record.genericName),

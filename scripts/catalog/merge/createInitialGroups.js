@@ -2,8 +2,9 @@ import { isListedBar } from '../../../functions/src/catalog/barRepository.js';
 
 function findSkipReason(record, { knownKeys, barsByKey, barsByGtin }) {
   const storedBar = barsByKey.get(record.key);
-  if (storedBar?.mergedIntoBarId)
+  if (storedBar?.mergedIntoBarId) {
     return `a curator merged its bar into ${storedBar.mergedIntoBarId}`;
+  }
   if (record.linkedKey && !knownKeys.has(record.linkedKey)) {
     return 'its Flavors of Cacao row is in neither this import nor an earlier one';
   }
