@@ -1,5 +1,5 @@
 import { computeCheckDigit } from '../../functions/shared/barcode.js';
-import { ORIGIN_REGIONS_BY_COUNTRY } from '../../functions/shared/origins.js';
+import { CURATED_ORIGINS } from '../../functions/shared/origins.js';
 import { buildBar } from '../../functions/src/catalog/buildBar.js';
 import { createCatalogId, createOrigin } from '../../functions/src/catalog/catalogIds.js';
 import { createRandom } from './createRandom.js';
@@ -21,9 +21,7 @@ const MIN_AWARD_RATING = 3.5;
 const AWARD_NAMES = ['Harbour Chocolate Awards', 'Golden Pod Prize', 'Meridian Cacao Cup'];
 const ALLERGEN_STATEMENTS = [null, 'May contain nuts.', 'May contain milk, nuts and soy.'];
 
-const ORIGINS = Object.entries(ORIGIN_REGIONS_BY_COUNTRY).flatMap(([country, regions]) =>
-  [null, ...regions].map((region) => createOrigin(country, region)),
-);
+const ORIGINS = CURATED_ORIGINS.map(({ country, region }) => createOrigin(country, region));
 const FEATURED_FACTS = Object.values(FEATURED_BARS);
 const { sources: SAMPLE_SOURCES, expertTasting: SAMPLE_TASTING } = FEATURED_BARS.sambirano;
 

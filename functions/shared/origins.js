@@ -98,3 +98,8 @@ export const ORIGIN_REGIONS_BY_COUNTRY = {
 };
 
 export const ORIGIN_COUNTRIES = Object.keys(ORIGIN_REGIONS_BY_COUNTRY);
+
+/** Each country as a whole (`region: null`), followed by its regions. */
+export const CURATED_ORIGINS = Object.entries(ORIGIN_REGIONS_BY_COUNTRY).flatMap(
+  ([country, regions]) => [null, ...regions].map((region) => ({ country, region })),
+);

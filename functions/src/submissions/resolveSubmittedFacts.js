@@ -1,5 +1,5 @@
 import { splitIngredientText } from '../../shared/ingredients/splitIngredientText.js';
-import { ORIGIN_REGIONS_BY_COUNTRY } from '../../shared/origins.js';
+import { CURATED_ORIGINS } from '../../shared/origins.js';
 import { collectOrigins } from '../catalog/catalogDirectories.js';
 import { createOrigin } from '../catalog/catalogIds.js';
 import { resolveMaker } from '../catalog/makerRepository.js';
@@ -12,17 +12,14 @@ async function resolveMakerFacts(firestore, { makerId, makerName }) {
   return {};
 }
 
-function listCuratedOrigins() {
-  return Object.entries(ORIGIN_REGIONS_BY_COUNTRY).flatMap(([country, regions]) =>
-    [null, ...regions].map((region) => createOrigin(country, region)),
-  );
-}
-
 /** An origin is known if it is in the curated list or on a listed bar. */
 async function resolveOrigins(catalogIndex, { originIds, origins }) {
   if (originIds.length === 0 && origins.length === 0) return [];
   const { bars } = await catalogIndex.getCatalog();
-  const knownOrigins = [...listCuratedOrigins(), ...collectOrigins(bars)];
+  const curatedOrigins = CURATED_ORIGINS.map(({ country, region }) =>
+    createOrigin(country, region),
+  );
+  const knownOrigins = [...curatedOrigins, ...collectOrigins(bars)];
 
   function findOrigin(field, id, value) {
     const origin = knownOrigins.find((candidate) => candidate.id === id);

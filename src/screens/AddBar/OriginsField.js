@@ -2,17 +2,14 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { ORIGIN_REGIONS_BY_COUNTRY } from '../../../functions/shared/origins.js';
+import { CURATED_ORIGINS } from '../../../functions/shared/origins.js';
 import { Chip } from '../../components/Chip.js';
 import { PickerSheet } from '../../components/PickerSheet.js';
 import { formatOrigin } from '../../domain/formatText.js';
 import { ChipField } from './ChipField.js';
 
 /** The list is bundled, so origins can be chosen without a connection. */
-const ORIGINS = Object.entries(ORIGIN_REGIONS_BY_COUNTRY).flatMap(([country, regions]) =>
-  [null, ...regions].map((region) => ({ country, region })),
-);
-const OPTIONS = ORIGINS.map(formatOrigin).map((label) => ({ value: label, label }));
+const OPTIONS = CURATED_ORIGINS.map(formatOrigin).map((label) => ({ value: label, label }));
 
 export function OriginsField({ control }) {
   const { field, fieldState } = useController({ control, name: 'origins' });
@@ -21,7 +18,7 @@ export function OriginsField({ control }) {
   const selectedLabels = origins.map(formatOrigin);
 
   function selectLabels(labels) {
-    const candidates = [...origins, ...ORIGINS];
+    const candidates = [...origins, ...CURATED_ORIGINS];
     onChange(labels.map((label) => candidates.find((origin) => formatOrigin(origin) === label)));
   }
 
