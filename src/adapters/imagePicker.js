@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -27,9 +28,10 @@ async function encodePhoto(fileUri) {
   const resized = await renderImage(
     ImageManipulator.manipulate(original).resize(getResizeOptions(original)),
   ).finally(() => original.release());
-  const { base64 } = await resized
+  const { base64, uri } = await resized
     .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true })
     .finally(() => resized.release());
+  new File(uri).delete();
   return `data:image/jpeg;base64,${base64}`;
 }
 
@@ -48,6 +50,11 @@ export const imagePicker = {
       ? await ImagePicker.launchCameraAsync(PICKER_OPTIONS)
       : await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS);
     if (canceled) return { status: 'cancelled' };
-    return { status: 'picked', uri: await encodePhoto(assets[0].uri) };
+    try {
+      return { status: 'picked', uri: await encodePhoto(assets[0].uri) };
+    } finally {
+      // The asset is a full-size copy in the app's cache, which would outlive the draft.
+      new File(assets[0].uri).delete();
+    }
   },
 };

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -21,6 +22,9 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
+const pickedFile = new File(Paths.cache, 'IMG_1.heic');
+const savedFile = new File(Paths.cache, 'resized.jpg');
+
 /** Imitates a photo of `size`. Its saved "base64" lists the operations that produced it. */
 function mockPhoto(size) {
   ImageManipulator.manipulate.mockImplementation(() => {
@@ -32,7 +36,10 @@ function mockPhoto(size) {
       },
       renderAsync: async () => ({
         ...size,
-        saveAsync: async ({ format }) => ({ base64: JSON.stringify({ ...operations, format }) }),
+        async saveAsync({ format }) {
+          savedFile.write('JPEG');
+          return { uri: savedFile.uri, base64: JSON.stringify({ ...operations, format }) };
+        },
         release() {},
       }),
       release() {},
@@ -44,11 +51,12 @@ function mockPhoto(size) {
 function createRealPicker(status, size = { width: 8000, height: 6000 }) {
   const result =
     status === 'picked'
-      ? { canceled: false, assets: [{ uri: 'file:///IMG_1.heic', exif: { GPSLatitude: 51.5 } }] }
+      ? { canceled: false, assets: [{ uri: pickedFile.uri, exif: { GPSLatitude: 51.5 } }] }
       : { canceled: true, assets: null };
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: status !== 'denied' });
   ImagePicker.launchCameraAsync.mockResolvedValue(result);
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(result);
+  pickedFile.write('HEIC');
   mockPhoto(size);
   return imagePicker;
 }
@@ -79,6 +87,12 @@ describe('the real image picker with a HEIC photo that has GPS tags', () => {
       status: 'picked',
       uri: `data:image/jpeg;base64,${JSON.stringify({ resize, format: 'jpeg' })}`,
     });
+  });
+
+  it('leaves no copy of the photo in the cache', async () => {
+    await createRealPicker('picked').pickPhoto('library');
+
+    expect([pickedFile.exists, savedFile.exists]).toEqual([false, false]);
   });
 });
 

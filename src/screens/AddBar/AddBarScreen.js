@@ -13,15 +13,21 @@ import { useAppStore } from '../../hooks/useRuntime.js';
 import { GUTTER, SPACING } from '../../theme.js';
 import { DiscardDraftButton } from '../Submissions/DiscardDraftButton.js';
 import { BarFormFields } from './BarFormFields.js';
+import { PhotoField } from './PhotoField.js';
 import { SubmitStatus } from './SubmitStatus.js';
 import { useBarForm } from './useBarForm.js';
 import { useBarSubmission } from './useBarSubmission.js';
 import { useDraftExit } from './useDraftExit.js';
+import { usePhotoPicker } from './usePhotoPicker.js';
+
+/** Keeps the maker suggestions and the first matching bar, below their field, above the keyboard. */
+const SUGGESTION_CLEARANCE = 150;
 
 /** Route params: `barcode` and `name` prefill the form; `submissionId` edits a draft or submission. */
 export function AddBarScreen({ navigation, route }) {
   const { form, draftId, reviewNote } = useBarForm(route.params);
   const { submit, isUnchanged } = useBarSubmission(form, draftId);
+  const photoPicker = usePhotoPicker(form);
   const hasDraft = useAppStore('submission', (state) => draftId in state.drafts);
   const isSending = useAppStore('submission', (state) => draftId in state.progressById);
   const isUnsaved = useAppStore('submission', (state) => state.unsavedIds.includes(draftId));
@@ -51,22 +57,19 @@ export function AddBarScreen({ navigation, route }) {
         <AppButton
           isCompact
           label="Submit"
-          isLoading={isSending}
+          // Resizing takes seconds after the picker closes, and Submit would leave the photo out.
+          isLoading={isSending || photoPicker.isPicking}
           onPress={handleSubmit}
           style={styles.submit}
         />
       </ScreenHeader>
       {isStatusPinned && status}
-      <ScreenScrollView ref={scrollViewRef}>
+      <ScreenScrollView ref={scrollViewRef} bottomOffset={SUGGESTION_CLEARANCE}>
         {!isStatusPinned && status}
         {Boolean(reviewNote) && <Notice icon="comment-text-outline" message={reviewNote} />}
         <View style={[styles.fields, isSending && styles.locked]}>
-          <BarFormFields
-            form={form}
-            draftId={draftId}
-            isLocked={isSending}
-            onLinked={() => discardDraft(draftId)}
-          />
+          <PhotoField control={form.control} draftId={draftId} picker={photoPicker} />
+          <BarFormFields form={form} isLocked={isSending} onLinked={() => discardDraft(draftId)} />
           <AppText variant="bodySmall" tone="onSurfaceVariant">
             You can rate your bar straight away. Once a curator has checked it, everyone can see it
             and its photo, without your name.

@@ -6,16 +6,14 @@ import { SPACING } from '../../theme.js';
 import { MakerField } from './MakerField.js';
 import { MatchingBars } from './MatchingBars.js';
 import { OriginsField } from './OriginsField.js';
-import { PhotoField } from './PhotoField.js';
 import { TypeField } from './TypeField.js';
 
 /** The fields in the order of a wrapper. Only the name and the type are required. */
-export function BarFormFields({ form, draftId, isLocked, onLinked }) {
+export function BarFormFields({ form, isLocked, onLinked }) {
   const { control } = form;
   const inputProps = { control, editable: !isLocked };
   return (
     <>
-      <PhotoField control={control} draftId={draftId} />
       <FormTextField
         {...inputProps}
         name="barcode"

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,31 +19,11 @@ function WrapperPreview({ control, draftId }) {
   return <BarImage bar={toPreviewBar(draftId, values)} {...PREVIEW_SIZE} />;
 }
 
-/** `status` is "picking", "failed" or the status of the picker's last result. */
-function usePhotoPicker(onPicked) {
-  const { imagePicker } = useServices();
-  const [status, setStatus] = useState(null);
-
-  async function pickPhoto(source) {
-    setStatus('picking');
-    try {
-      const result = await imagePicker.pickPhoto(source);
-      if (result.status === 'picked') onPicked(result.uri);
-      setStatus(result.status);
-    } catch (error) {
-      console.warn(`The photo from the ${source} was not read: ${error.message}`);
-      setStatus('failed');
-    }
-  }
-  return { status, pickPhoto };
-}
-
-export function PhotoField({ control, draftId }) {
+export function PhotoField({ control, draftId, picker }) {
   const { links } = useServices();
   const isLargeText = useIsLargeText();
   const { value: photoUri, onChange } = useController({ control, name: 'photoUri' }).field;
-  const { status, pickPhoto } = usePhotoPicker(onChange);
-  const isPicking = status === 'picking';
+  const { status, isPicking, pickPhoto } = picker;
 
   return (
     <View style={styles.field}>

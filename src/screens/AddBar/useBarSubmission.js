@@ -8,6 +8,8 @@ import { useOpenTab } from '../../hooks/useOpenTab.js';
 import { useRequireAccount } from '../../hooks/useRequireAccount.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 
+const IN_REVIEW_MESSAGE = 'Thank you! Your bar is in review.';
+const PUBLISHED_MESSAGE = "This bar is already in the catalog, so it can't be changed.";
 /** The form field that shows the server's objection to a request field of another name. */
 const FORM_FIELDS = { makerId: 'makerName' };
 
@@ -43,7 +45,7 @@ export function useBarSubmission(form, draftId) {
 
     if (submission && submission.status !== 'rejected') {
       services.haptics.playSuccess();
-      showSubmissions('Thank you! Your bar is in review.');
+      showSubmissions(submission.status === 'pending' ? IN_REVIEW_MESSAGE : PUBLISHED_MESSAGE);
     } else if (failure?.code === 'offline' && isSaved) {
       showSubmissions("Saved. We'll send it when you're back online.");
     } else if (failure) {

@@ -75,6 +75,21 @@ describe('a draft', () => {
     warn.mockRestore();
   });
 
+  it("leaves the guest's storage on a later save if the storage was full at sign-in", async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation();
+    await launch();
+    await getState().saveDraft(draftId, VALUES);
+    device.keyValueStorage.isFull = true;
+    await signIn(user);
+    await waitUntil(() => expect(getState().unsavedIds).toEqual([draftId]));
+
+    device.keyValueStorage.isFull = false;
+    await getState().saveDraft(draftId, VALUES);
+
+    expect(listStoredKeys().filter((key) => key.includes('/guest/'))).toEqual([]);
+    warn.mockRestore();
+  });
+
   it('removes its records and its upload when it is discarded', async () => {
     await launch(user);
     device.httpFaults.setFault('refused', 'submitBar');

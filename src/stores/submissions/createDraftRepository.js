@@ -7,6 +7,8 @@ import { createSubmissionStorage } from '../../data/createSubmissionStorage.js';
 export function createDraftRepository({ getAccountStorage, responseCache }, store) {
   const getStorage = (userId) => createSubmissionStorage(getAccountStorage(userId));
   const isUnsaved = (draftId) => store.getState().unsavedIds.includes(draftId);
+  /** Drafts that moved to an account, and are still in the guest's storage. */
+  let guestCopyIds = new Set();
   let lastOperation = Promise.resolve();
 
   /** Resolves to whether `operation` succeeded. */
@@ -26,13 +28,17 @@ export function createDraftRepository({ getAccountStorage, responseCache }, stor
     store.setState({ unsavedIds: isDraftUnsaved ? [...otherIds, draftId] : otherIds });
   }
 
+  async function removeGuestCopy(draftId) {
+    if (guestCopyIds.delete(draftId)) await enqueue(() => getStorage(null).removeDraft(draftId));
+  }
+
   async function persistDraft(draft, isPhotoChanged) {
     const storage = getStorage(store.getState().userId);
     const write = () =>
       storage.writeDraft(draft, { includesPhoto: isPhotoChanged || isUnsaved(draft.id) });
     const isSaved = await enqueue(() => write().catch(() => responseCache.clear().then(write)));
     setUnsaved(draft.id, !isSaved && draft.id in store.getState().drafts);
-    return isSaved;
+    if (isSaved) await removeGuestCopy(draft.id);
   }
 
   function putDraft(draft) {
@@ -47,12 +53,13 @@ export function createDraftRepository({ getAccountStorage, responseCache }, stor
     if (draft) await putDraft({ ...draft, ...changes });
   }
 
-  function removeDraft(draftId) {
+  async function removeDraft(draftId) {
     const { userId, drafts } = store.getState();
     const { [draftId]: removedDraft, ...otherDrafts } = drafts;
     store.setState({ drafts: otherDrafts });
     setUnsaved(draftId, false);
-    return enqueue(() => getStorage(userId).removeDraft(draftId));
+    await enqueue(() => getStorage(userId).removeDraft(draftId));
+    await removeGuestCopy(draftId);
   }
 
   function putSubmissions(submissions) {
@@ -61,18 +68,13 @@ export function createDraftRepository({ getAccountStorage, responseCache }, stor
     return enqueue(() => getStorage(userId).writeSubmissions(submissions));
   }
 
-  async function adoptGuestDraft(draft) {
-    if (await persistDraft(draft, true)) {
-      await enqueue(() => getStorage(null).removeDraft(draft.id));
-    }
-  }
-
   /** Shows the records of `userId`. The guest's drafts move to the account that signs in. */
   async function loadAccount(userId) {
     const previous = store.getState();
     const guestDrafts = previous.userId === null ? previous.drafts : {};
     store.setState({ userId, drafts: guestDrafts, submissions: null, unsavedIds: [] });
-    await Promise.all(Object.values(guestDrafts).map(adoptGuestDraft));
+    guestCopyIds = new Set(Object.keys(guestDrafts));
+    await Promise.all(Object.values(guestDrafts).map((draft) => persistDraft(draft, true)));
 
     await enqueue(async () => {
       const storage = getStorage(userId);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeMediaStore } from '../../../../dev/fakes/createFakeMediaStore.js';
 import { FEATURED_BARS } from '../../../../dev/sampleCatalog/featuredBars.js';
@@ -128,6 +128,15 @@ describe('Add bar', () => {
     ]);
   });
 
+  it('disables Submit until the picked photo is resized', async () => {
+    const { device } = await openForm();
+    jest.spyOn(device.imagePicker, 'pickPhoto').mockReturnValue(new Promise(() => {}));
+
+    await pressControl('Choose photo');
+
+    expect(screen.getByLabelText('Submit')).toBeDisabled();
+  });
+
   it("restores a guest's draft after a restart and sends it after sign-in", async () => {
     const { restart } = await openForm({ user: undefined });
     await fillRequiredFields();
@@ -255,6 +264,21 @@ describe('a sent submission', () => {
     expect(await listSubmissions()).toMatchObject([
       { id: submission.id, barId: submission.barId, name: BAR_NAME, cocoaPercent: 65 },
     ]);
+  });
+
+  it('says that an edit came after the approval', async () => {
+    const device = await createTestDevice();
+    const submission = await submitThroughApi(device);
+    await decideSubmission('rejectSubmission', submission, { reviewNote: 'Add the percentage.' });
+    await renderApp({ device, user, path: SUBMISSIONS_PATH });
+    await pressControl('Edit and send again');
+    const request = { submissionId: submission.id, name: device.createUuid(), type: 'milk' };
+    const { submission: resent } = await user.call('submitBar', request);
+    await decideSubmission('approveSubmission', resent);
+
+    await pressControl('Submit');
+
+    await waitFor(() => expect(device.snackbar.getMessage().text).toMatch(/can't be changed/));
   });
 
   it('opens the bar that it was merged into', async () => {
