@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { BottomSheet } from '../../src/components/BottomSheet.js';
+import { AppButton } from '../../src/components/AppButton.js';
 import { Chip } from '../../src/components/Chip.js';
 import { ChipRow } from '../../src/components/ChipRow.js';
 import { Icon } from '../../src/components/Icon.js';
 import { Section } from '../../src/components/Section.js';
+import { Screen } from '../../src/components/Screen.js';
 import { SheetContent } from '../../src/components/SheetContent.js';
 import { Touchable } from '../../src/components/Touchable.js';
 import { listDevSettings } from './listDevSettings.js';
@@ -34,7 +35,8 @@ export function DevMenu({ device }) {
     );
   }
   return (
-    <BottomSheet title="Dev menu" onClose={() => setIsOpen(false)}>
+    <Screen style={StyleSheet.absoluteFill}>
+      <AppButton mode="text" label="Close dev menu" onPress={() => setIsOpen(false)} />
       <SheetContent>
         {listDevSettings(device).map((setting) => (
           <Section key={setting.title} title={setting.title}>
@@ -51,7 +53,7 @@ export function DevMenu({ device }) {
           </Section>
         ))}
       </SheetContent>
-    </BottomSheet>
+    </Screen>
   );
 }
 

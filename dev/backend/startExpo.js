@@ -1,7 +1,7 @@
 import { execa } from 'execa';
 
 import { waitUntil } from '../testing/waitUntil.js';
-import { getPorts, getPublicHost } from './addresses.js';
+import { getPorts, getPublicHost, LOOPBACK_HOST } from './addresses.js';
 import { getExpoEnvironment } from './getExpoEnvironment.js';
 import { REPOSITORY_ROOT } from './repositoryRoot.js';
 
@@ -11,13 +11,18 @@ const STARTUP_TIMEOUT_MS = 120_000;
 export async function startExpo(onExit, { sampleBarcodes }) {
   const host = getPublicHost();
   const port = getPorts().expo;
-  const subprocess = execa('expo', ['start', 'dev', '--dev-client', '--port', String(port)], {
-    cwd: REPOSITORY_ROOT,
-    env: { ...getExpoEnvironment(), EXPO_PUBLIC_SAMPLE_BARCODES: JSON.stringify(sampleBarcodes) },
-    preferLocal: true,
-    stdio: ['ignore', 'inherit', 'inherit'],
-    reject: false,
-  });
+  const hostOption = host === LOOPBACK_HOST ? '--localhost' : '--lan';
+  const subprocess = execa(
+    'expo',
+    ['start', 'dev', '--dev-client', hostOption, '--port', String(port)],
+    {
+      cwd: REPOSITORY_ROOT,
+      env: { ...getExpoEnvironment(), EXPO_PUBLIC_SAMPLE_BARCODES: JSON.stringify(sampleBarcodes) },
+      preferLocal: true,
+      stdio: ['ignore', 'inherit', 'inherit'],
+      reject: false,
+    },
+  );
   onExit(async () => {
     subprocess.kill();
     await subprocess;

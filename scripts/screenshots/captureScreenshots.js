@@ -8,6 +8,7 @@ import { REPOSITORY_ROOT } from '../../dev/backend/repositoryRoot.js';
 import { runCommand } from '../../dev/backend/runCommand.js';
 import { startBackend } from '../../dev/backend/startBackend.js';
 import { launchBrowser } from '../../dev/testing/launchBrowser.js';
+import { captureConsoleScreenshots } from './captureConsoleScreenshots.js';
 import { openPreview } from './openPreview.js';
 import { servePreview } from './servePreview.js';
 import { VARIANTS } from './variants.js';
@@ -24,6 +25,10 @@ const { values: options, positionals: nameFilters } = parseArgs({
   },
 });
 
+function isSelected(name) {
+  return nameFilters.length === 0 || nameFilters.some((filter) => name.startsWith(filter));
+}
+
 /** Each module exports `scenarios`: `{ name, isFirstLaunch?, run(preview) }`. */
 async function loadScenarios() {
   const fileNames = (await readdir(SCENARIO_DIRECTORY)).filter((name) =>
@@ -32,12 +37,7 @@ async function loadScenarios() {
   const modules = await Promise.all(
     fileNames.map((fileName) => import(new URL(fileName, SCENARIO_DIRECTORY))),
   );
-  return modules
-    .flatMap(({ scenarios }) => scenarios)
-    .filter(
-      ({ name }) =>
-        nameFilters.length === 0 || nameFilters.some((filter) => name.startsWith(filter)),
-    );
+  return modules.flatMap(({ scenarios }) => scenarios).filter(({ name }) => isSelected(name));
 }
 
 async function runScenario({ scenario, variantName }, { browser, previewUrl }) {
@@ -80,5 +80,13 @@ await runCommand(async (onExit) => {
   console.log(
     `${results.filter(Boolean).length} of ${runs.length} scenario runs saved to screenshots/`,
   );
+
+  // The console's scenarios add to the catalog, so they run after the app's.
+  if (isSelected('console')) {
+    await captureConsoleScreenshots({
+      browser,
+      outputDirectory: path.join(OUTPUT_ROOT, 'console'),
+    });
+  }
   return results.every(Boolean) ? 0 : 1;
 });
