@@ -54,6 +54,10 @@ export const collectionItemSchema = z.object(
   { error: 'must be an object' },
 );
 
+export const tastingTombstoneSchema = z.object({ id: idSchema, ...tombstoneShape });
+
+export const collectionTombstoneSchema = z.object({ barId: idSchema, ...tombstoneShape });
+
 /** Unlike `z.union`, this reports the issues of the one schema that `deletedAt` selects. */
 function createRecordSchema(liveSchema, tombstoneSchema) {
   return z.unknown().transform((record, context) => {
@@ -63,16 +67,6 @@ function createRecordSchema(liveSchema, tombstoneSchema) {
     return result.data;
   });
 }
-
-export const tastingRecordSchema = createRecordSchema(
-  tastingSchema,
-  z.object({ id: idSchema, ...tombstoneShape }),
-);
-
-export const collectionRecordSchema = createRecordSchema(
-  collectionItemSchema,
-  z.object({ barId: idSchema, ...tombstoneShape }),
-);
 
 function createBatchSchema(recordSchema) {
   return z
@@ -89,8 +83,10 @@ export const deleteTastingSchema = z.object({ tastingId: idSchema, updatedAt: jo
 export const changeCollectionSchema = z.object({ barId: idSchema, updatedAt: journalTimeSchema });
 
 export const saveJournalChangesSchema = z.object({
-  tastings: createBatchSchema(tastingRecordSchema),
-  collectionItems: createBatchSchema(collectionRecordSchema),
+  tastings: createBatchSchema(createRecordSchema(tastingSchema, tastingTombstoneSchema)),
+  collectionItems: createBatchSchema(
+    createRecordSchema(collectionItemSchema, collectionTombstoneSchema),
+  ),
   sentAt: journalTimeSchema.nullish(),
 });
 

@@ -3,8 +3,10 @@ import { z } from 'zod';
 import { RECORD_KINDS } from '../../../functions/shared/journalRecords.js';
 import { timeSchema } from '../../../functions/shared/schemas/fieldSchemas.js';
 import {
-  collectionRecordSchema,
-  tastingRecordSchema,
+  collectionItemSchema,
+  collectionTombstoneSchema,
+  tastingSchema,
+  tastingTombstoneSchema,
 } from '../../../functions/shared/schemas/journalSchemas.js';
 import { journalBarSchema } from '../../domain/journalBarSchema.js';
 import { applyChanges, EMPTY_JOURNAL } from '../../domain/journalEntries.js';
@@ -24,18 +26,25 @@ function createStoredSchema(kind, valueSchema) {
   return z.object({ kind: z.literal(kind), id: z.string(), value: valueSchema });
 }
 
-const storedSchema = z.union([
-  z.discriminatedUnion('kind', [
-    createStoredSchema('tastings', z.object({ record: tastingRecordSchema, write: writeSchema })),
-    createStoredSchema(
-      'collectionItems',
-      z.object({ record: collectionRecordSchema, write: writeSchema }),
-    ),
-    createStoredSchema('bars', journalBarSchema),
+function createEntrySchema(liveSchema, tombstoneSchema) {
+  return z.object({ record: z.union([liveSchema, tombstoneSchema]), write: writeSchema });
+}
+
+/** Compiled, because every launch parses thousands of values with it. */
+const storedSchema = z.compile(
+  z.union([
+    z.discriminatedUnion('kind', [
+      createStoredSchema('tastings', createEntrySchema(tastingSchema, tastingTombstoneSchema)),
+      createStoredSchema(
+        'collectionItems',
+        createEntrySchema(collectionItemSchema, collectionTombstoneSchema),
+      ),
+      createStoredSchema('bars', journalBarSchema),
+    ]),
+    createStoredSchema('sync', z.string().regex(/^\d+$/)).extend({ id: z.literal('cursor') }),
+    createStoredSchema('sync', z.int()).extend({ id: z.literal('clockOffsetMs') }),
   ]),
-  createStoredSchema('sync', z.string().regex(/^\d+$/)).extend({ id: z.literal('cursor') }),
-  createStoredSchema('sync', z.int()).extend({ id: z.literal('clockOffsetMs') }),
-]);
+);
 
 function getName({ kind, id }) {
   return `${NAME_PREFIX}${kind}/${id}`;
