@@ -1,4 +1,5 @@
 import { getFlavorTag } from '../../functions/shared/flavorTags.js';
+import { memoizeByReference } from '../../functions/shared/memoizeByReference.js';
 import { normalizeText, splitWords } from '../../functions/shared/normalizeText.js';
 
 /** A row must satisfy every filter, and any one value of a list. */
@@ -42,24 +43,16 @@ function createFilterPredicates(filters) {
   ].filter(Boolean);
 }
 
-/** Records are immutable, so each text is normalized once instead of on every keystroke. */
-const searchTextsByRecord = new WeakMap();
-
-function getSearchText(record, listTexts) {
-  if (!searchTextsByRecord.has(record)) {
-    searchTextsByRecord.set(record, normalizeText(listTexts(record).join(' ')));
-  }
-  return searchTextsByRecord.get(record);
-}
-
-function listBarTexts({ name, makerName, origins, cocoaPercent }) {
+// Records are immutable, so each text is normalized once instead of on every keystroke.
+const getBarText = memoizeByReference(({ name, makerName, origins, cocoaPercent }) => {
   const originNames = origins.flatMap(({ country, region }) => [country, region]);
-  return [name, makerName, cocoaPercent, ...originNames];
-}
+  return normalizeText([name, makerName, cocoaPercent, ...originNames].join(' '));
+});
 
-function listTastingTexts({ note, flavorTags }) {
-  return [note, ...flavorTags.map((key) => getFlavorTag(key).label)];
-}
+const getTastingText = memoizeByReference(({ note, flavorTags }) => {
+  const tagLabels = flavorTags.map((key) => getFlavorTag(key).label);
+  return normalizeText([note, ...tagLabels].join(' '));
+});
 
 /** A query without letters or digits, such as an emoji, is searched as typed. */
 function splitQuery(query) {
@@ -69,8 +62,8 @@ function splitQuery(query) {
 
 function createWordPredicate(word) {
   return ({ bar, tastings }) =>
-    getSearchText(bar, listBarTexts).includes(word) ||
-    tastings.some((tasting) => getSearchText(tasting, listTastingTexts).includes(word));
+    getBarText(bar).includes(word) ||
+    tastings.some((tasting) => getTastingText(tasting).includes(word));
 }
 
 export function filterCollectionRows(rows, { tab = 'all', query = '', filters = {} }) {

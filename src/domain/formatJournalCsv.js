@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { BAR_TYPE_LABELS } from '../../functions/shared/barTypes.js';
 import { getFlavorTag } from '../../functions/shared/flavorTags.js';
 import { isLiveRecord } from '../../functions/shared/journalRecords.js';
+import { getLocalDay } from '../../functions/shared/localDay.js';
 import { buildCollectionRows, getJournalBar } from './collectionRows.js';
 import { listLiveRecords } from './journalEntries.js';
 
@@ -31,8 +32,7 @@ function formatBoolean(value) {
 
 function formatLocalDate(time) {
   const date = new Date(time);
-  const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
-  return parts.map((part) => String(part).padStart(2, '0')).join('-');
+  return getLocalDay(date, -date.getTimezoneOffset());
 }
 
 function listCells(journal, { date, bar, tasting }) {

@@ -3,6 +3,7 @@ import {
   createCollectionItem,
   createTombstone,
   getRecordId,
+  isLiveRecord,
   isNewerRecord,
   RECORD_KINDS,
 } from '../../functions/shared/journalRecords.js';
@@ -61,10 +62,11 @@ export function planCollectionAddition(journal, nowMs, { bar, addedAt }) {
 }
 
 export function planCollectionRemoval(journal, nowMs, { barId, deletesTastings = false }) {
-  const entries = (deletesTastings && groupTastingsByBar(journal.tastings).get(barId)) || [];
+  const tastingEntries = groupTastingsByBar(journal.tastings).get(barId) ?? [];
+  const deletedEntries = deletesTastings ? tastingEntries : [];
   return [
     queueTombstone(journal, 'collectionItems', barId, nowMs),
-    ...entries.map(({ record }) => queueTombstone(journal, 'tastings', record.id, nowMs)),
+    ...deletedEntries.map(({ record }) => queueTombstone(journal, 'tastings', record.id, nowMs)),
   ];
 }
 
@@ -125,9 +127,21 @@ export function planImport(journal, backup) {
   return [...planMissingBars(journal, backup.bars), ...recordChanges];
 }
 
-/** A guest's tastings have their own ids, so they add to the account's and replace none. */
+/**
+ * A guest's tastings have their own ids, so they add to the account's and replace none. The
+ * exception is a tasting of the account that was open in the rating sheet when the session ended.
+ */
+function listTransferredTastings(journal, guestJournal) {
+  const records = [...guestJournal.tastings.values()].map(({ record }) => record);
+  return selectNewerRecords(journal, 'tastings', records).flatMap((record) => {
+    const current = journal.tastings.get(record.id)?.record;
+    if (!isLiveRecord(record)) return current ? [record] : [];
+    return [{ ...record, createdAt: current?.createdAt ?? record.createdAt }];
+  });
+}
+
 export function planGuestTransfer(journal, nowMs, guestJournal) {
-  const tastings = selectNewerRecords(journal, 'tastings', listLiveRecords(guestJournal.tastings));
+  const tastings = listTransferredTastings(journal, guestJournal);
   const items = listLiveRecords(guestJournal.collectionItems);
   return [
     ...planMissingBars(journal, [...guestJournal.bars.values()]),

@@ -1,9 +1,10 @@
 import { isLiveRecord, RECORD_KINDS } from '../../functions/shared/journalRecords.js';
+import { memoizeByReference } from '../../functions/shared/memoizeByReference.js';
 
 /*
  * A journal is `{ tastings, collectionItems, bars, sync }`, four Maps by id. `sync` holds the
- * `cursor` and `clockOffsetMs`. `tastings` and `collectionItems` hold entries, `{ record, write }`, where `write`
- * is null once the server has confirmed the record, and otherwise:
+ * `cursor` and `clockOffsetMs`. `tastings` and `collectionItems` hold entries, `{ record, write }`,
+ * where `write` is null once the server has confirmed the record, and otherwise:
  *
  * - `baseUpdatedAt`: the `updatedAt` of the last confirmed version, or null for a new record
  * - `isImported`: whether the times come from a backup instead of this device's clock
@@ -33,13 +34,10 @@ export function getCorrectedTimeMs(journal, deviceTimeMs) {
   return deviceTimeMs + (journal.sync.get('clockOffsetMs') ?? 0);
 }
 
-function toTime(timeMs) {
-  return new Date(timeMs).toISOString();
-}
-
 /** Returns the later of `nowMs` and 1 ms after `editedUpdatedAt`, so that an edit always wins. */
 export function createStamp(nowMs, editedUpdatedAt) {
-  return toTime(editedUpdatedAt ? Math.max(nowMs, Date.parse(editedUpdatedAt) + 1) : nowMs);
+  const stampMs = editedUpdatedAt ? Math.max(nowMs, Date.parse(editedUpdatedAt) + 1) : nowMs;
+  return new Date(stampMs).toISOString();
 }
 
 export function createQueuedEntry(record, previousEntry, { isImported = false } = {}) {
@@ -47,21 +45,6 @@ export function createQueuedEntry(record, previousEntry, { isImported = false } 
     ? previousEntry.write.baseUpdatedAt
     : (previousEntry?.record.updatedAt ?? null);
   return { record, write: { baseUpdatedAt, isImported, errorCode: null } };
-}
-
-/** Returns a queued entry with its times moved forward by `lagMs` and limited to `serverNowMs`. */
-export function restampEntry({ record, write }, { lagMs, serverNowMs }) {
-  const shiftMs = write.isImported ? 0 : lagMs;
-  const correctTime = (time) => Math.min(Date.parse(time) + shiftMs, serverNowMs);
-  const updatedAt = createStamp(correctTime(record.updatedAt), write.baseUpdatedAt);
-  if (!isLiveRecord(record))
-    return { write, record: { ...record, updatedAt, deletedAt: updatedAt } };
-
-  const creationField = record.addedAt ? 'addedAt' : 'createdAt';
-  const creationTime = write.baseUpdatedAt
-    ? record[creationField]
-    : toTime(correctTime(record[creationField]));
-  return { write, record: { ...record, updatedAt, [creationField]: creationTime } };
 }
 
 /** Returns `{ kind, id, entry }` for each entry that the server has not confirmed. */
@@ -90,11 +73,8 @@ function compareNewestFirst({ record: left }, { record: right }) {
   return left.createdAt > right.createdAt ? -1 : 1;
 }
 
-const groupsByTastingMap = new WeakMap();
-
 /** Returns a Map from bar id to the entries of its live tastings, newest first. */
-export function groupTastingsByBar(tastingEntriesById) {
-  if (groupsByTastingMap.has(tastingEntriesById)) return groupsByTastingMap.get(tastingEntriesById);
+export const groupTastingsByBar = memoizeByReference((tastingEntriesById) => {
   const groups = new Map();
   tastingEntriesById.forEach((entry) => {
     const { barId, deletedAt } = entry.record;
@@ -103,6 +83,5 @@ export function groupTastingsByBar(tastingEntriesById) {
     else groups.set(barId, [entry]);
   });
   groups.forEach((entries) => entries.sort(compareNewestFirst));
-  groupsByTastingMap.set(tastingEntriesById, groups);
   return groups;
-}
+});

@@ -1,17 +1,11 @@
-import { SECOND_MS } from '../../functions/shared/durations.js';
 import {
   createTombstone,
   getRecordId,
   RECORD_KINDS,
 } from '../../functions/shared/journalRecords.js';
-import { MAX_CLOCK_SKEW_MS } from '../../functions/shared/schemas/journalSchemas.js';
 import { planBarSummaries } from './journalEdits.js';
-import { getCorrectedTimeMs, listUnsyncedEntries, restampEntry } from './journalEntries.js';
 
 /* Each function returns the changes that one server response makes to `journal`. */
-
-/** A smaller difference from the server's time is network latency, not a wrong clock. */
-const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
 
 function confirmRecord(kind, record) {
   return { kind, id: getRecordId(kind, record), value: { record, write: null } };
@@ -62,25 +56,4 @@ export function planRejection(journal, sentEntry, errorCode) {
   if (!isUnchanged(journal, sentEntry)) return [];
   const { kind, id, entry } = sentEntry;
   return [{ kind, id, value: { ...entry, write: { ...entry.write, errorCode } } }];
-}
-
-/** Stores the clock offset and restamps the queued writes that the wrong clock has stamped. */
-export function planClockCorrection(journal, { deviceTimeMs, serverTime }) {
-  const serverNowMs = Date.parse(serverTime);
-  const errorMs = serverNowMs - getCorrectedTimeMs(journal, deviceTimeMs);
-  const lagMs = errorMs > MAX_CLOCK_SKEW_MS ? errorMs : 0;
-  const changes = listUnsyncedEntries(journal)
-    .filter(
-      ({ entry }) =>
-        lagMs > 0 || Date.parse(entry.record.updatedAt) - serverNowMs > MAX_CLOCK_SKEW_MS,
-    )
-    .map(({ kind, id, entry }) => ({
-      kind,
-      id,
-      value: restampEntry(entry, { lagMs, serverNowMs }),
-    }));
-  if (Math.abs(errorMs) > CLOCK_TOLERANCE_MS) {
-    changes.push({ kind: 'sync', id: 'clockOffsetMs', value: serverNowMs - deviceTimeMs });
-  }
-  return changes;
 }

@@ -5,8 +5,6 @@ const SORT_VALUE_GETTERS = {
   cocoaPercent: (row) => row.bar.cocoaPercent,
 };
 
-export const DEFAULT_COLLECTION_SORT = { field: 'date', isAscending: false };
-
 /** Returns sorted `rows`. Rows without the value come last, and equal rows are newest first. */
 export function sortCollectionRows(rows, { field, isAscending }) {
   const direction = isAscending ? 1 : -1;

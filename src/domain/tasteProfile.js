@@ -23,6 +23,20 @@ function countByFrequency(keys) {
     .sort((first, second) => second.count - first.count || (first.key < second.key ? -1 : 1));
 }
 
+function findTopFamily(tagKeys) {
+  const families = tagKeys.map((key) => getFlavorTag(key)?.family);
+  const namedFamilies = families.filter((family) => family && family !== 'other');
+  return countByFrequency(namedFamilies)[0]?.key ?? null;
+}
+
+function computeCocoaHistogram(percents) {
+  return COCOA_BUCKETS.map((bucket) => {
+    const isInBucket = (percent) =>
+      percent >= bucket.minCocoaPercent && percent <= bucket.maxCocoaPercent;
+    return { ...bucket, count: percents.filter(isInBucket).length };
+  });
+}
+
 function computeOriginAverages(tastings, getBar) {
   const totals = new Map();
   for (const { barId, rating } of tastings) {
@@ -59,20 +73,10 @@ export function computeTasteProfile(tastings, getBar) {
     likedCount: likedTastings.length,
     buyAgainCount: tastings.filter(({ buyAgain }) => buyAgain).length,
     tagWeights: countByFrequency(likedTagKeys),
-    topFamily:
-      countByFrequency(
-        likedTagKeys
-          .map((key) => getFlavorTag(key)?.family)
-          .filter((family) => family && family !== 'other'),
-      )[0]?.key ?? null,
+    topFamily: findTopFamily(likedTagKeys),
     originAverages: computeOriginAverages(tastings, getBar),
     medianCocoaPercent: likedPercents[Math.floor(likedPercents.length / 2)] ?? null,
-    cocoaHistogram: COCOA_BUCKETS.map((bucket) => ({
-      ...bucket,
-      count: likedPercents.filter(
-        (percent) => percent >= bucket.minCocoaPercent && percent <= bucket.maxCocoaPercent,
-      ).length,
-    })),
+    cocoaHistogram: computeCocoaHistogram(likedPercents),
   };
 }
 

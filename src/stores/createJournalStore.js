@@ -35,14 +35,14 @@ function addUnsyncedCount(state) {
 
 /** Each write resolves once it is stored on the device, and syncs in the background. */
 function createActions(getSession) {
-  async function edit(planChanges) {
+  async function applyEdit(planChanges) {
     const session = await getSession();
     const changes = await session.localJournal.update(planChanges);
     if (changes.some(({ kind }) => RECORD_KINDS.includes(kind))) session.requestSync();
     return changes;
   }
   const createAction = (planChanges) => (input) =>
-    edit((journal, nowMs) => planChanges(journal, nowMs, input));
+    applyEdit((journal, nowMs) => planChanges(journal, nowMs, input));
 
   return {
     saveTasting: createAction(planTastingSave),
@@ -50,8 +50,8 @@ function createActions(getSession) {
     addToCollection: createAction(planCollectionAddition),
     removeFromCollection: createAction(planCollectionRemoval),
     retryFailedWrites: createAction(planRetry),
-    importBackup: (backup) => edit((journal) => planImport(journal, backup)),
-    refreshBar: (bar) => edit((journal) => planBarRefresh(journal, bar)),
+    importBackup: (backup) => applyEdit((journal) => planImport(journal, backup)),
+    refreshBar: (bar) => applyEdit((journal) => planBarRefresh(journal, bar)),
   };
 }
 
@@ -76,8 +76,10 @@ export async function createJournalStore(runtime) {
   async function replaceSession() {
     const closing = closeSession();
     const ownGeneration = generation;
-    const setState = (state) =>
-      ownGeneration === generation && store.setState(addUnsyncedCount(state));
+    // A replaced session must not show its account's journal to the next account.
+    function setState(state) {
+      if (ownGeneration === generation) store.setState(addUnsyncedCount(state));
+    }
     const userId = selectUserId(stores.session.getState());
     setState(INITIAL_STATE);
     await closing;

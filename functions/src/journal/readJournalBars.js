@@ -1,4 +1,8 @@
+import { toBarSummary } from '../../shared/barSummary.js';
 import { getBarReference, readBar } from '../catalog/barRepository.js';
+
+/** A sync reads hundreds of bars, and their other fields are most of the data. */
+const BAR_FIELD_NAMES = [...Object.keys(toBarSummary({})), 'authorId', 'mergedIntoBarId'];
 
 /** Unlike `isBarVisible`, this excludes curators: only its author can rate a pending bar. */
 function isBarRatable(bar, userId) {
@@ -14,8 +18,9 @@ export async function readJournalBars(firestore, userId, records) {
   if (barIds.length === 0) return new Map();
 
   const references = barIds.map((barId) => getBarReference(firestore, barId));
+  const snapshots = await firestore.getAll(...references, { fieldMask: BAR_FIELD_NAMES });
   const entries = await Promise.all(
-    (await firestore.getAll(...references)).map(async (snapshot) => {
+    snapshots.map(async (snapshot) => {
       const mergedIntoBarId = snapshot.get('mergedIntoBarId');
       const bar = mergedIntoBarId ? await readBar(firestore, mergedIntoBarId) : snapshot.data();
       return [snapshot.id, bar];

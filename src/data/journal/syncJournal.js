@@ -2,11 +2,11 @@ import { RECORD_KINDS } from '../../../functions/shared/journalRecords.js';
 import { MAX_BATCH_RECORD_COUNT } from '../../../functions/shared/schemas/journalSchemas.js';
 import { listUnsyncedEntries } from '../../domain/journalEntries.js';
 import {
-  planClockCorrection,
   planConfirmation,
   planPulledPage,
   planRejection,
 } from '../../domain/journalSyncChanges.js';
+import { planClockCorrection } from '../../domain/planClockCorrection.js';
 
 /** Sending the same record again cannot succeed. Every other failure is retried with backoff. */
 const REJECTION_CODES = ['invalid_argument', 'not_found', 'payload_too_large', 'permission_denied'];
@@ -15,15 +15,18 @@ function listPendingEntries(journal) {
   return listUnsyncedEntries(journal).filter(({ entry }) => !entry.write.errorCode);
 }
 
+/** Returns `[tastings, collectionItems]`. */
+function splitByKind(entries) {
+  return RECORD_KINDS.map((kind) => entries.filter((entry) => entry.kind === kind));
+}
+
 function correctClock({ localJournal }, serverTime) {
   const times = { deviceTimeMs: Date.now(), serverTime };
   return localJournal.update((journal) => planClockCorrection(journal, times));
 }
 
 async function sendBatch({ localJournal, callApi }, batch) {
-  const [tastings, collectionItems] = RECORD_KINDS.map((kind) =>
-    batch.filter((item) => item.kind === kind),
-  );
+  const [tastings, collectionItems] = splitByKind(batch);
   const response = await callApi('saveJournalChanges', {
     tastings: tastings.map(({ entry }) => entry.record),
     collectionItems: collectionItems.map(({ entry }) => entry.record),
@@ -53,10 +56,14 @@ async function pushBatch(context, batch) {
   }
 }
 
+/** A request carries both kinds, whose records share bars, so the server reads each bar once. */
 async function pushPendingEntries(context) {
-  const entries = listPendingEntries(context.localJournal.getJournal());
-  for (let index = 0; index < entries.length; index += MAX_BATCH_RECORD_COUNT) {
-    await pushBatch(context, entries.slice(index, index + MAX_BATCH_RECORD_COUNT));
+  const [tastings, items] = splitByKind(listPendingEntries(context.localJournal.getJournal()));
+  const recordCount = Math.max(tastings.length, items.length);
+  for (let startIndex = 0; startIndex < recordCount; startIndex += MAX_BATCH_RECORD_COUNT) {
+    const endIndex = startIndex + MAX_BATCH_RECORD_COUNT;
+    const batch = [...tastings.slice(startIndex, endIndex), ...items.slice(startIndex, endIndex)];
+    await pushBatch(context, batch);
   }
 }
 

@@ -282,6 +282,18 @@ describe.each([
     expect(await fetchTastings()).toMatchObject([{ note: 'Latest', createdAt: updatedAt }]);
   });
 
+  it('keeps the order of the tastings of a bar', async () => {
+    setClockError(errorMs);
+    const device = await startDevice({ isOnline: false });
+    for (const tastingId of [randomUUID(), randomUUID()].sort())
+      await rateBar(device, { tastingId });
+    const latestId = listRows(device)[0].latestTasting.id;
+
+    await syncOnline(device);
+
+    expect(listRows(device)).toMatchObject([{ latestTasting: { id: latestId } }]);
+  });
+
   it('remembers the correction across a restart', async () => {
     setClockError(errorMs);
     const device = await startDevice();
@@ -411,6 +423,32 @@ describe('accounts', () => {
     expect(listTastings(device)).toEqual([]);
   });
 
+  it('keeps the date of a tasting whose edit was saved after the session ended', async () => {
+    const tasting = createTasting({ updatedAt: '2026-03-02T12:00:00.000Z' });
+    await user.call('saveTasting', { tasting });
+    const device = await startDevice();
+    device.setUser(null);
+    await rateBar(device, { tastingId: tasting.id, note: 'Edited' });
+
+    device.setUser(user);
+    await device.getState().sync();
+
+    expect(await fetchTastings()).toMatchObject([{ note: 'Edited', createdAt: tasting.createdAt }]);
+  });
+
+  it('applies a deletion that was confirmed after the session ended', async () => {
+    const device = await startDevice();
+    const tastingId = await rateBar(device);
+    setClockError(MINUTE_MS);
+    device.setUser(null);
+    await device.getState().deleteTasting({ tastingId });
+
+    device.setUser(user);
+    await device.getState().sync();
+
+    expect(listTastings(device)).toEqual([]);
+  });
+
   it('keeps unsynced changes for their account and hides them from the next', async () => {
     const otherUser = await createTestUser();
     const device = await startDevice({ isOnline: false });
@@ -453,6 +491,16 @@ describe('importBackup', () => {
     await device.getState().sync();
 
     expect((await fetchTastings()).map(({ rating }) => rating).sort()).toEqual([3, 5]);
+  });
+
+  it('sends a full batch of tastings and their collection items in one request', async () => {
+    const device = await startDevice({ isOnline: false });
+    await device.getState().importBackup(generateSampleJournal(Array(100).fill(sambirano)));
+
+    await syncOnline(device);
+
+    const requests = device.exchanges.filter(({ callName }) => callName === 'saveJournalChanges');
+    expect(requests).toHaveLength(1);
   });
 
   it('does not let an old backup win because the clock is behind', async () => {
@@ -499,7 +547,7 @@ describe('two devices', () => {
     else device.setOnline(false);
   }
 
-  function summarize(tastings, collectionItems) {
+  function summarizeRecords(tastings, collectionItems) {
     return {
       notesById: new Map(tastings.filter(isLiveRecord).map(({ id, note }) => [id, note])),
       barIds: new Set(collectionItems.filter(isLiveRecord).map(({ barId }) => barId)),
@@ -522,10 +570,10 @@ describe('two devices', () => {
     }
 
     const { tastings, collectionItems } = await user.call('getJournalChanges');
-    expect(summarize(tastings, collectionItems)).toEqual(expected);
+    expect(summarizeRecords(tastings, collectionItems)).toEqual(expected);
     for (const { journal, unsyncedCount } of pair.map((device) => device.getState())) {
       const records = [journal.tastings, journal.collectionItems].map(listLiveRecords);
-      expect(summarize(...records)).toEqual(expected);
+      expect(summarizeRecords(...records)).toEqual(expected);
       expect(unsyncedCount).toBe(0);
     }
   }
