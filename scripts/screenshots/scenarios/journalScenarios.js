@@ -91,10 +91,9 @@ export const scenarios = [
       await press('Show all');
 
       const row = page.getByRole('button', { name: bars[0].name }).first();
-      await dragAcross(page, row, 0.6, 0.2);
-      await capture('journal-my-bars-swipe');
+      await dragAcross(page, row, 0.8, 0.2);
+      await waitForText('Remove, keep 2 tastings');
       await controlDevice((nibnote) => nibnote.network.setOnline(false));
-      await page.getByText('Remove', { exact: true }).first().click();
       await capture('journal-my-bars-remove');
       await press('Remove, keep 2 tastings');
       await press('Undo');

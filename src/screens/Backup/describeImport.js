@@ -11,15 +11,17 @@ const ERROR_MESSAGES = {
 const LIST_NOUNS = { tastings: 'tasting', collectionItems: 'saved bar', bars: 'bar' };
 
 function describeInvalidContent({ path: [listName, index, fieldName] }) {
-  if (index === undefined)
+  if (index === undefined) {
     return `That backup is damaged: its list of ${LIST_NOUNS[listName]}s is missing.`;
+  }
   const subject = `${LIST_NOUNS[listName]} ${index + 1}`;
   return `That backup is damaged: check ${fieldName ? `"${fieldName}" of ${subject}` : subject}.`;
 }
 
 export function describeImportError(error) {
-  if (error instanceof StorageWriteError)
+  if (error instanceof StorageWriteError) {
     return "Your phone's storage is full. Free some space and try again.";
+  }
   if (!(error instanceof BackupError)) return "That file couldn't be opened. Try again.";
   return (
     ERROR_MESSAGES[error.code] ?? `${describeInvalidContent(error.issue)} Nothing was imported.`

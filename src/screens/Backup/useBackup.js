@@ -39,11 +39,12 @@ export function useBackup() {
   async function importJournal() {
     const file = await files.pickFile({ maxBytes: MAX_BACKUP_BYTES });
     if (!file) return null;
-    if (!file.bytes)
+    if (!file.bytes) {
       throw new BackupError(
         'too_large',
         `${file.name} must have at most ${MAX_BACKUP_BYTES} bytes`,
       );
+    }
     const backup = parseJournalBackup(file.bytes);
     return { backup, changes: await importBackup(backup) };
   }

@@ -49,8 +49,9 @@ export function CollectionEmptyState({ view }) {
       />
     );
   }
-  if (view.allRows.length > 0)
+  if (view.allRows.length > 0) {
     return <StateMessage isInline {...EMPTY_TAB_TEXTS[tab]} action={searchAction} />;
+  }
 
   // Before the first sync an empty list would wrongly suggest that the user's bars are gone.
   const isAwaitingSync = Boolean(userId) && !hasSynced;

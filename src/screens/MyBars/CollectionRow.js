@@ -8,26 +8,22 @@ import { BarRow } from '../../components/BarRow.js';
 import { FlavorDots } from '../../components/FlavorDots.js';
 import { Icon } from '../../components/Icon.js';
 import { Stars } from '../../components/Stars.js';
-import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../theme.js';
 import { SyncMarker } from './SyncMarker.js';
 
+const SWIPE_THRESHOLD = 72;
 const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove from My Bars' }];
 
-/** Screen readers use the row's own action, so this button is hidden from them. */
-function RemoveAction({ onPress }) {
+/** The swipe reveals it. Screen readers use the row's own action instead. */
+function RemoveLabel() {
   const { colors } = useTheme();
   return (
-    <Touchable
-      aria-hidden
-      onPress={onPress}
-      style={[styles.remove, { backgroundColor: colors.error }]}
-    >
+    <View aria-hidden style={[styles.remove, { backgroundColor: colors.error }]}>
       <Icon name="trash-can-outline" tone="onError" />
       <AppText variant="labelSmall" tone="onError" maxFontSizeMultiplier={1.4}>
         Remove
       </AppText>
-    </Touchable>
+    </View>
   );
 }
 
@@ -41,9 +37,10 @@ export const CollectionRow = memo(function CollectionRow({
 }) {
   const swipeableRef = useRef(null);
 
-  // FlashList recycles a row for another bar, which must not inherit an open swipe.
+  // FlashList recycles a row for another bar, which must not inherit the closing animation.
   useLayoutEffect(() => swipeableRef.current?.reset(), [bar.id]);
 
+  // No row stays open: `reset` leaves an open row's tap handler enabled, which blocks presses.
   function removeBar() {
     swipeableRef.current.close();
     onRemove(bar);
@@ -53,7 +50,9 @@ export const CollectionRow = memo(function CollectionRow({
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={() => <RemoveAction onPress={removeBar} />}
+      rightThreshold={SWIPE_THRESHOLD}
+      renderRightActions={() => <RemoveLabel />}
+      onSwipeableWillOpen={removeBar}
     >
       <BarRow
         bar={bar}

@@ -24,10 +24,12 @@ export function GuestJournalNotice() {
 }
 
 function getSyncErrorMessage(error) {
-  if (error instanceof StorageWriteError)
+  if (error instanceof StorageWriteError) {
     return "Can't sync: your phone's storage is full. Free some space.";
-  if (error.code === 'unauthenticated')
+  }
+  if (error.code === 'unauthenticated') {
     return 'Sign in again to sync. Your changes are safe on this phone.';
+  }
   return "Can't sync right now. Your changes are safe on this phone.";
 }
 
@@ -35,13 +37,14 @@ export function SyncNotice() {
   const isOnline = useAppStore('connectivity', (state) => state.isOnline);
   const syncError = useAppStore('journal', (state) => state.syncError);
   const sync = useAppStore('journal', (state) => state.sync);
-  if (!isOnline)
+  if (!isOnline) {
     return (
       <Notice
         icon="cloud-off-outline"
         message="You're offline. Changes will sync when you reconnect."
       />
     );
+  }
   if (!syncError || syncError.code === 'offline') return null;
   return (
     <Notice

@@ -9,7 +9,9 @@ import { SPACING } from '../../theme.js';
 
 /** It sets no `maxLength`, which would silently cut the end off a pasted note. */
 export function NoteInput({ ref, value, onChange }) {
-  const excessLength = value.length - MAX_NOTE_LENGTH;
+  // The schema counts code points, so an emoji is one character and not two.
+  const characterCount = [...value].length;
+  const excessLength = characterCount - MAX_NOTE_LENGTH;
   const isTooLong = excessLength > 0;
   return (
     <Section title="Private note">
@@ -29,7 +31,7 @@ export function NoteInput({ ref, value, onChange }) {
           tone={isTooLong ? 'error' : 'onSurfaceVariant'}
           style={styles.counter}
         >
-          {`${formatNumber(value.length)} / ${formatNumber(MAX_NOTE_LENGTH)}`}
+          {`${formatNumber(characterCount)} / ${formatNumber(MAX_NOTE_LENGTH)}`}
         </AppText>
       </View>
     </Section>

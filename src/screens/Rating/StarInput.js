@@ -13,6 +13,8 @@ import { useServices } from '../../hooks/useRuntime.js';
 
 const STAR_WIDTH = 54;
 const DRAG_THRESHOLD = 6;
+/** A finger that first moves this far vertically is scrolling, and must not change the rating. */
+const SCROLL_THRESHOLD = 12;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function limitRating(rating) {
@@ -39,13 +41,14 @@ export function StarInput({ value, error, onChange }) {
     changeRating(limitRating((value ?? 0) + step));
   }
 
-  const followPointer = ({ x }) => changeRating(getRatingAt(x));
+  const handleTouch = ({ x }) => changeRating(getRatingAt(x));
   const gesture = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .onUpdate(followPointer),
-    Gesture.Tap().runOnJS(true).onStart(followPointer),
+      .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
+      .onUpdate(handleTouch),
+    Gesture.Tap().runOnJS(true).maxDistance(SCROLL_THRESHOLD).onStart(handleTouch),
   );
 
   return (

@@ -32,7 +32,7 @@ export function useRatingForm({ bar, tastingId: editedId, prefill }) {
   });
   const draft = useTastingDraft(form, editedId ?? bar.id, prefill);
 
-  function leave(navigationAction) {
+  function closeForm(navigationAction) {
     if (isSavedRef.current) return;
     isSavedRef.current = true;
     draft.removeDraft();
@@ -42,15 +42,15 @@ export function useRatingForm({ bar, tastingId: editedId, prefill }) {
   function handleSaved() {
     haptics.playSuccess();
     if (!userId) {
-      leave(StackActions.replace(ROUTES.signIn, { reason: 'rate' }));
+      closeForm(StackActions.replace(ROUTES.signIn, { reason: 'rate' }));
       return;
     }
-    leave(StackActions.pop());
+    closeForm(StackActions.pop());
     snackbar.show({ text: 'Saved to My Bars' });
   }
 
   function handleDeleted() {
-    leave(StackActions.pop());
+    closeForm(StackActions.pop());
     snackbar.show({ text: 'Tasting deleted' });
   }
 

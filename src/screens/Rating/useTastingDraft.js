@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { z } from 'zod';
 
 import { tastingContentSchema } from '../../../functions/shared/schemas/journalSchemas.js';
@@ -25,6 +25,7 @@ export function useTastingDraft(form, draftId, prefill) {
   // The draft stays with the account that opened the form, even if its session ends.
   const [storage] = useState(() => getAccountStorage(userId));
   const [isRestored, setIsRestored] = useState(false);
+  const isRemovedRef = useRef(false);
   const name = `tastingDrafts/${draftId}`;
   const { getValues, reset, subscribe } = form;
 
@@ -39,6 +40,8 @@ export function useTastingDraft(form, draftId, prefill) {
       setIsRestored(true);
     }
     function updateDraft() {
+      // A keyboard can commit its last word while the saved or discarded form is closing.
+      if (isRemovedRef.current) return;
       const update = isUnchanged()
         ? storage.remove([name])
         : storage.write({ [name]: getValues() });
@@ -51,5 +54,10 @@ export function useTastingDraft(form, draftId, prefill) {
     return unsubscribe;
   }, [getValues, name, prefill, reset, storage, subscribe]);
 
-  return { isRestored, removeDraft: () => storage.remove([name]).catch(logDraftError) };
+  function removeDraft() {
+    isRemovedRef.current = true;
+    storage.remove([name]).catch(logDraftError);
+  }
+
+  return { isRestored, removeDraft };
 }

@@ -1,5 +1,6 @@
 import { useTheme } from 'react-native-paper';
 
+import { MAX_RATING } from '../../../functions/shared/schemas/journalSchemas.js';
 import { AppText } from '../../components/AppText.js';
 import { getFlavorColor, getFlavorLabel } from '../../components/FlavorPill.js';
 import { ScreenScrollView } from '../../components/ScreenScrollView.js';
@@ -13,7 +14,6 @@ import { CocoaHistogram } from './CocoaHistogram.js';
 import { RankedBarChart } from './RankedBarChart.js';
 
 const MAX_ROW_COUNT = 6;
-const MAX_RATING = 5;
 const LIKED_SUBTITLE = `From bars you rated ${MIN_LIKED_RATING} or more`;
 
 function FlavorChart({ tagWeights, openMyBars }) {

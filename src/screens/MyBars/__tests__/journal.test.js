@@ -35,10 +35,6 @@ function expectServerRecords(kind, expectedRecords) {
   });
 }
 
-function findRow(bar) {
-  return screen.findByRole('button', { name: new RegExp(bar.name) });
-}
-
 /** FlashList recycles its cells, so their order in the tree is not their order on the screen. */
 function getCellIndex(element) {
   return element.props.index ?? getCellIndex(element.parent);
@@ -73,7 +69,8 @@ describe('Rate and note', () => {
     await saveRating();
     await openMyBars();
 
-    expect(within(await findRow(sambirano)).getByLabelText('4.5 stars')).toBeOnTheScreen();
+    const row = await screen.findByRole('button', { name: new RegExp(sambirano.name) });
+    expect(within(row).getByLabelText('4.5 stars')).toBeOnTheScreen();
     await expectServerRecords('tastings', [
       { rating: 4.5, flavorTags: ['fruity', 'citrus'], note: 'Bright from the first melt.' },
     ]);
@@ -127,13 +124,19 @@ describe('Rate and note', () => {
     await expectServerRecords('tastings', [{ ...tasting, note: 'Edited' }]);
   });
 
-  it('adds a dated tasting with Taste again, and deletes one after a question', async () => {
+  it('adds a dated tasting with Taste again', async () => {
     await storeTasting({ note: 'First', updatedAt: '2026-03-02T12:00:00.000Z' });
     await renderApp({ user, path: BAR_PATH });
     await pressControl(/^Taste again/);
     await setRating(2);
     await saveRating();
     await expectServerRecords('tastings', [{ note: 'First' }, { rating: 2 }]);
+  });
+
+  it('deletes an earlier tasting after a confirmation', async () => {
+    await storeTasting({ updatedAt: '2026-03-02T12:00:00.000Z' });
+    await storeTasting({ rating: 2 });
+    await renderApp({ user, path: BAR_PATH });
 
     await pressControl(/2 Mar 2026/);
     await pressControl('Delete tasting');
@@ -142,7 +145,7 @@ describe('Rate and note', () => {
     await expectServerRecords('tastings', [{ rating: 2 }]);
   });
 
-  it('explains a missing rating and an overlong note without cutting it', async () => {
+  it('shows the error of each invalid field', async () => {
     await renderApp({ user, path: BAR_PATH });
     await pressControl('Rate and note');
     await enterText('Private note', 'x'.repeat(2003));
@@ -153,13 +156,42 @@ describe('Rate and note', () => {
     expect(screen.getByText('2,003 / 2,000')).toBeOnTheScreen();
   });
 
-  it('restores an unsaved note after a restart, and asks before discarding it', async () => {
+  it('counts an emoji as one character, as the limit does', async () => {
+    await renderApp({ user, path: BAR_PATH });
+    await pressControl('Rate and note');
+
+    await enterText('Private note', '🍫'.repeat(1500));
+
+    expect(await screen.findByText('1,500 / 2,000')).toBeOnTheScreen();
+  });
+
+  it('stores no draft for text that arrives while the saved form is closing', async () => {
+    const { device } = await renderApp({ user, path: BAR_PATH });
+    await pressControl('Rate and note');
+    await setRating(1);
+    const { onChangeText } = screen.getByLabelText('Private note').props;
+    jest.spyOn(device.snackbar, 'show').mockImplementation(() => onChangeText('Autocorrected'));
+
+    await saveRating();
+
+    expect(device.snackbar.show).toHaveBeenCalled();
+    expect([...device.keyValueStorage.values.keys()].join()).not.toContain('tastingDrafts');
+  });
+
+  it('restores an unsaved note after a restart', async () => {
     const { restart } = await renderApp({ user, path: BAR_PATH });
     await pressControl('Rate and note');
     await enterText('Private note', 'Unsaved');
     await restart({ path: BAR_PATH });
     await pressControl('Rate and note');
+
     expect(await screen.findByDisplayValue('Unsaved')).toBeOnTheScreen();
+  });
+
+  it('discards an unsaved note after a confirmation', async () => {
+    await renderApp({ user, path: BAR_PATH });
+    await pressControl('Rate and note');
+    await enterText('Private note', 'Unsaved');
 
     await pressControl('Close');
     await pressControl('Discard');
@@ -182,7 +214,6 @@ describe('Rate and note', () => {
     await saveRating();
 
     await expectServerRecords('tastings', [{ rating: 4, note: 'Kept' }]);
-    expect([...device.keyValueStorage.values.keys()].join()).not.toContain('tastingDrafts');
   });
 
   it("asks a guest to sign in, and saves the guest's rating afterwards", async () => {
@@ -209,7 +240,9 @@ describe('My Bars', () => {
   }
 
   async function removeRow(bar) {
-    fireEvent(await findRow(bar), 'accessibilityAction', { nativeEvent: { actionName: 'remove' } });
+    fireEvent(await screen.findByText(bar.name), 'accessibilityAction', {
+      nativeEvent: { actionName: 'remove' },
+    });
   }
 
   it('shows the empty state', async () => {
@@ -237,6 +270,14 @@ describe('My Bars', () => {
     await pressControl('Search My Bars');
     await enterText('Search bars and notes', 'lisbon');
     await expectRows([sambirano]);
+  });
+
+  it('removes a bar with a swipe alone', async () => {
+    await renderCollection();
+
+    fireEvent(screen.getByText(hazelnutMilk.name), 'swipeableWillOpen');
+
+    await expectRows([sambirano, piura]);
   });
 
   it('removes a bar, keeps its tasting, and restores it with Undo', async () => {
