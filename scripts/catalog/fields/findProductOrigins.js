@@ -33,8 +33,11 @@ function listCocoaClauses(text) {
 function findDeclaredOrigins(originText, ingredientText) {
   const origins = findCacaoOrigins(originText);
   if (origins.length !== 1) return [];
-  const ingredientCountries = findOriginsInText(ingredientText).map(({ country }) => country);
-  return ingredientCountries.includes(origins[0].country) ? [] : origins;
+  const isDeclaredCountry = ({ country }) => country === origins[0].country;
+  const isOtherIngredientOrigin =
+    findOriginsInText(ingredientText).some(isDeclaredCountry) &&
+    !findCacaoOrigins(ingredientText).some(isDeclaredCountry);
+  return isOtherIngredientOrigin ? [] : origins;
 }
 
 /** Returns the cacao origins that an Open Food Facts product states, from its surest field. */
