@@ -7,7 +7,8 @@ const MARKER_NAME = 'isDeletionRequested';
 const UNCERTAIN_ERROR_CODES = ['timeout', 'unreachable', 'bad_response', 'internal'];
 
 async function deleteServerAccount(api, storage, userId) {
-  await storage.write({ [MARKER_NAME]: true });
+  // The marker only covers a lost response, so full storage must not prevent the deletion.
+  await storage.write({ [MARKER_NAME]: true }).catch(console.warn);
   try {
     await api.call('deleteAccount', {}, { userId, timeoutMs: DELETION_TIMEOUT_MS });
   } catch (error) {

@@ -1,4 +1,5 @@
 import { onIdTokenChanged, reload, updateCurrentUser } from 'firebase/auth';
+import { z } from 'zod';
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
@@ -6,6 +7,7 @@ import { readStoredUser, toSessionUser, writeStoredUser } from '../data/storedUs
 import { finishUnconfirmedDeletion } from './accountDeletion.js';
 import { subscribeToValue } from './subscribeToValue.js';
 
+const SIGN_OUT_MARKER_NAME = 'isSignOutPending';
 const EXPECTED_RELOAD_ERROR_CODES = [
   'auth/network-request-failed',
   'auth/user-disabled',
@@ -18,7 +20,8 @@ export const selectUserId = (state) => state.user?.id ?? null;
  * Holds `user` (null for a guest), `hasSessionEnded` (Firebase, not the user, signed them out) and
  * `pendingAction`, which a guest started and the sign-in prompt resumes.
  */
-export async function createSessionStore({ services, api, stores, getAccountStorage, onStop }) {
+export async function createSessionStore(runtime) {
+  const { services, api, stores, deviceStorage, getAccountStorage, onStop } = runtime;
   const { auth, files, secureStorage } = services;
   let firebaseUser = null;
   let pendingTransitionCount = 0;
@@ -67,12 +70,22 @@ export async function createSessionStore({ services, api, stores, getAccountStor
     });
   }
 
+  /**
+   * Firebase queues a sign-out behind its start-up request, which can take 60 s. If the app is
+   * closed meanwhile, the marker makes the next launch sign out instead of restoring the user.
+   */
+  async function endFirebaseSession() {
+    await deviceStorage.write({ [SIGN_OUT_MARKER_NAME]: true }).catch(console.warn);
+    await auth.signOut();
+    await deviceStorage.remove([SIGN_OUT_MARKER_NAME]);
+  }
+
   /** The account's data stays on the device, so unsynced writes are sent at its next sign-in. */
   function signOut() {
     adoptUser(null);
     // Deleting the account can make Firebase end the session just before the user does.
     store.setState({ hasSessionEnded: false });
-    return runTransition(() => auth.signOut());
+    return runTransition(endFirebaseSession);
   }
 
   /** Resolves to `{ userId, idToken }`, or to null for a guest. An expired token is refreshed. */
@@ -89,7 +102,10 @@ export async function createSessionStore({ services, api, stores, getAccountStor
     });
   }
 
-  const storedUser = await readStoredUser(secureStorage);
+  const [storedUser, isSignOutPending] = await Promise.all([
+    readStoredUser(secureStorage),
+    deviceStorage.read(SIGN_OUT_MARKER_NAME, z.boolean()),
+  ]);
   const store = createStore(() => ({
     user: storedUser,
     hasSessionEnded: false,
@@ -99,7 +115,8 @@ export async function createSessionStore({ services, api, stores, getAccountStor
     getCredentials,
     refreshUser,
   }));
-  if (auth.currentUser) adoptUser(auth.currentUser);
+  if (isSignOutPending) signOut().catch(console.warn);
+  else if (auth.currentUser) adoptUser(auth.currentUser);
   const authReady = auth.authStateReady().then(handleAuthChange);
 
   onStop(onIdTokenChanged(auth, handleAuthChange));

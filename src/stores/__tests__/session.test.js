@@ -96,6 +96,26 @@ describe('after a restart', () => {
     expect(await getSession().getCredentials()).toBeNull();
     expect(getSession()).toMatchObject({ user: null, hasSessionEnded: false });
   });
+
+  it('a user who signed out while Auth did not answer is a guest', async () => {
+    const fetchSpy = interceptAuthRequests(() => new Promise(() => {}));
+    await launchApp();
+    getSession().signOut();
+    await waitUntil(() => expect(fetchSpy).toHaveBeenCalled());
+    fetchSpy.mockRestore();
+
+    await launchApp();
+
+    expect(await getSession().getCredentials()).toBeNull();
+    expect(getSession().user).toBeNull();
+  });
+
+  it('a user who signed out and in again is signed in', async () => {
+    await getSession().signOut();
+    await startSlowSignIn(user).complete();
+    await launchApp();
+    expect((await getSession().getCredentials()).userId).toBe(user.userId);
+  });
 });
 
 describe('a late success after cancelling', () => {
@@ -162,6 +182,12 @@ describe('deleteAccount', () => {
     await expect(deleteAccount(runtime)).rejects.toMatchObject({ code: 'offline' });
     expect(getSession().user.id).toBe(user.userId);
     expect(await listAccountKeys()).toContainEqual(expect.stringContaining('privateRecord'));
+  });
+
+  it('works when the device storage is full', async () => {
+    device.keyValueStorage.isFull = true;
+    await deleteAccount(runtime);
+    expect((await user.send('getAccount')).status).toBe(401);
   });
 
   it('clears the device on a retry after a lost response', async () => {
