@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import { recipientSchema, verifyCodeSchema } from '../../shared/schemas/authSchemas.js';
@@ -49,7 +50,7 @@ async function requestCode(services, request, response) {
   }
 }
 
-function renderConfirmationFailure(services, form, { details }) {
+function renderCodeRefusal(services, form, { details }) {
   const canRetry = details.remainingAttemptCount > 0 || details.fields?.code;
   return canRetry
     ? renderCodeForm({ ...form, problem: "That code isn't right. Check it and try again." })
@@ -65,8 +66,13 @@ async function confirmDeletion(services, request, response) {
     if (user) await deleteAccount(services, { userId: user.uid });
     sendPage(response, renderDeletionResult({ ...form, wasAccountFound: user !== null }));
   } catch (error) {
-    if (error.code !== 'invalid_argument') throw error;
-    sendPage(response.status(error.status), renderConfirmationFailure(services, form, error));
+    if (error.code === 'invalid_argument') {
+      sendPage(response.status(error.status), renderCodeRefusal(services, form, error));
+      return;
+    }
+    logger.error('POST /confirm-account-deletion failed', error);
+    const problem = "We couldn't finish deleting your account. Get a new code and try again.";
+    sendPage(response.status(500), renderRecipientForm(services, { ...form, problem }));
   }
 }
 

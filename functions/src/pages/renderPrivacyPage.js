@@ -27,8 +27,9 @@ const STORED_DATA = `
     user or curator can see it. We use your ratings only for your own recommendations. A deleted
     entry leaves only its id and the time, so that your other devices delete it too.</li>
   <li><b>Bars that you add.</b> Their details and wrapper photo, with location and other metadata
-    removed. Curators review them without seeing who you are, and a log keeps the bar's name and
-    the decision. An approved bar and its photo become public, without your name.
+    removed. Curators review them without seeing who you are, and a log that does not name you keeps
+    the bar's name, the decision and the curator's edits, also after your account is deleted. An
+    approved bar and its photo become public, without your name.
     A photo that you don't submit is deleted after a day.</li>
   <li><b>Curators only.</b> The log of catalog changes names the curator's e-mail address, also
     after that account is deleted.</li>
@@ -51,7 +52,8 @@ Google usage statistics.</p>
 <p>Export your journal in Profile. Delete your account in Profile or
 <a href="delete-account">on this site</a>: that removes your sign-in details, journal, scans,
 submissions and unpublished photos at once. Approved bars stay in the catalog, and purchases stay
-restorable, neither linked to the account. Scans made as a guest expire by themselves.</p>`;
+restorable, neither linked to the account. Scans made as a guest expire by themselves. Only the phone
+that you delete from erases its copy of your journal; on any other, uninstall the app.</p>`;
 
 export function renderPrivacyPage(operator) {
   return renderPage({

@@ -4,6 +4,9 @@ import { createApiCaller } from '../../../../dev/testing/createApiCaller.js';
 import { createRandomEmail } from '../../../../dev/testing/createRandomRecipient.js';
 import { createTestUser } from '../../../../dev/testing/createTestUser.js';
 import { startApiServer } from '../../../../dev/testing/startApiServer.js';
+import { createOneTimeCode } from '../../auth/oneTimeCodes.js';
+
+jest.mock('firebase-functions/logger');
 
 describe('the static pages', () => {
   let server;
@@ -72,6 +75,21 @@ describe('the account deletion page', () => {
 
     expect((await submitForm(retryPage, { code })).html).toContain('Your account is deleted');
     expect((await user.send('getAccount')).status).toBe(401);
+  });
+
+  it('offers a new code when the deletion fails', async () => {
+    const [server, { email }] = await Promise.all([startApiServer(), createTestUser()]);
+    jest.spyOn(server.services.firestore, 'recursiveDelete').mockRejectedValueOnce(new Error());
+    const attempt = await createOneTimeCode(server.services, 'accountDeletion', { email });
+
+    const { status, html } = await loadPage(`${server.apiUrl}/confirm-account-deletion`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ ...attempt, recipient: email }),
+    }).finally(server.stop);
+
+    expect(status).toBe(500);
+    expect(html).toContain('Get a new code and try again');
   });
 
   it('reveals that no account exists only to the owner of the address', async () => {
