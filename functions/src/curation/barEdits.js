@@ -82,7 +82,11 @@ export async function mergeBars(services, caller, { barId, survivorBarId }) {
     assertBarListed(duplicate);
     assertBarListed(survivor);
 
-    const { changes } = await stageBarMerge(firestore, transaction, { duplicate, survivor });
+    const { bar, changes } = await stageBarMerge(firestore, transaction, { duplicate, survivor });
+    // A merged bar cannot be edited, so no curator could remove its photo later.
+    if (bar.imageUrl !== duplicate.imageUrl) {
+      stagePhotoDeletion(firestore, transaction, duplicate.imageUrl);
+    }
     stageFollowUp(firestore, transaction, { kind: 'barMerge', subjectId: barId });
     const entry = { action: 'mergeBars', subject: duplicate, survivor, changes };
     stageAuditEntry(services, caller, transaction, entry);

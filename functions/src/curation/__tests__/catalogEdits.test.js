@@ -179,6 +179,19 @@ describe('mergeBars', () => {
     expect(bar).toMatchObject({ id: survivor.id, cocoaPercent: 70, ingredients: ['Cocoa beans'] });
   });
 
+  it.each([
+    ['keeps the photo that the survivor inherits', null, 200],
+    ['deletes the photo that the survivor does not take', 'https://example.test/bar.jpg', 404],
+  ])('%s', async (description, imageUrl, expectedStatus) => {
+    const photoUrl = await uploadTestPhoto(taster);
+    const submission = await submitTestBar(taster, { photoUrl });
+    await curator.call('approveSubmission', createDecision(submission));
+
+    await mergeBars({ id: submission.barId }, await storeBar({ imageUrl }));
+
+    expect((await fetch(photoUrl, { method: 'HEAD' })).status).toBe(expectedStatus);
+  });
+
   it('moves saved bars and keeps the notes on both bars, also one queued offline', async () => {
     const [duplicate, survivor] = [await storeBar(), await storeBar()];
     const queuedTasting = createTasting({ barId: duplicate.id, note: 'queued' });
