@@ -12,7 +12,7 @@ import {
 
 import { estimateFlavorWheel } from '../../../functions/shared/flavorNotes.js';
 import { FLAVOR_TAGS, getFlavorTag } from '../../../functions/shared/flavorTags.js';
-import { MAX_FLAVOR_INTENSITY } from '../../../functions/shared/schemas/curationSchemas.js';
+import { MAX_FLAVOR_INTENSITY } from '../../../functions/shared/flavorNotes.js';
 import { FLAVOR_FAMILY_COLORS } from '../../../src/colors.js';
 
 const NEW_FLAVOR_INTENSITY = 3;

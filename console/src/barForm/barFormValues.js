@@ -1,4 +1,4 @@
-import { formatGtin } from '../../../functions/shared/barcode.js';
+import { formatGtin, parseBarcode } from '../../../functions/shared/barcode.js';
 import { barChangesSchema } from '../../../functions/shared/schemas/curationSchemas.js';
 import { NUTRIENTS } from '../domain/describeFacts.js';
 import { findFieldErrors } from '../domain/findFieldErrors.js';
@@ -13,6 +13,12 @@ export function formatOriginOption({ country, region }) {
 function parseOriginOption(text) {
   const [country, ...regionParts] = text.split('/');
   return { country: country.trim(), region: regionParts.join('/').trim() || null };
+}
+
+/** Eight digits that are also a valid UPC-E would parse to a second barcode, so they stay padded. */
+function formatBarcodeOption(gtin) {
+  const text = formatGtin(gtin);
+  return parseBarcode(text).gtins.length > 1 ? gtin : text;
 }
 
 function parseText(text) {
@@ -53,7 +59,7 @@ export function toFormValues(bar) {
     makerName: bar.makerName ?? '',
     cocoaPercent: bar.cocoaPercent ?? '',
     origins: bar.origins.map(formatOriginOption),
-    barcodes: bar.barcodes.map(formatGtin),
+    barcodes: bar.barcodes.map(formatBarcodeOption),
     ingredients: bar.ingredients.join('\n'),
     allergenStatement: bar.allergenStatement ?? '',
     flavorNotes: bar.flavorNotes,

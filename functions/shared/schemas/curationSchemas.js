@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { parseBarcode } from '../barcode.js';
+import { MAX_FLAVOR_INTENSITY } from '../flavorNotes.js';
 import { FLAVOR_TAG_KEYS } from '../flavorTags.js';
 import { MAX_FLAVOR_TAG_COUNT, MAX_INGREDIENTS_LENGTH } from '../limits.js';
 import {
@@ -17,8 +18,7 @@ import {
   photoUrlSchema,
 } from './submissionSchemas.js';
 
-export const MAX_REVIEW_NOTE_LENGTH = 500;
-export const MAX_FLAVOR_INTENSITY = 5;
+const MAX_REVIEW_NOTE_LENGTH = 500;
 const MAX_LIST_LENGTH = 100;
 const MAX_REVISION_LENGTH = 40;
 const MAX_KCAL_PER_100_GRAMS = 900;
@@ -34,9 +34,11 @@ function createNutrientSchema(max) {
   return z.number({ error }).min(0, { error }).max(max, { error }).nullable();
 }
 
-const labelTextSchema = createTextSchema(MAX_INGREDIENTS_LENGTH)
-  .trim()
-  .min(1, { error: 'must not be blank' });
+function createNonBlankTextSchema(maxLength) {
+  return createTextSchema(maxLength).trim().min(1, { error: 'must not be blank' });
+}
+
+const labelTextSchema = createNonBlankTextSchema(MAX_INGREDIENTS_LENGTH);
 
 const gtinsSchema = barcodeSchema.transform((text) => parseBarcode(text).gtins);
 
@@ -91,10 +93,6 @@ export const barChangesSchema = z
   })
   .partial();
 
-export const reviewNoteSchema = createTextSchema(MAX_REVIEW_NOTE_LENGTH)
-  .trim()
-  .min(1, { error: 'must not be blank' });
-
 export const makerFieldsSchema = z.object({ name: nameSchema, country: nameSchema.nullable() });
 
 export const getSubmissionReviewSchema = z.object({ submissionId: idSchema });
@@ -106,7 +104,9 @@ export const approveSubmissionSchema = decisionSchema.extend({
   changes: barChangesSchema.default({}),
 });
 export const mergeSubmissionSchema = approveSubmissionSchema.extend({ survivorBarId: idSchema });
-export const rejectSubmissionSchema = decisionSchema.extend({ reviewNote: reviewNoteSchema });
+export const rejectSubmissionSchema = decisionSchema.extend({
+  reviewNote: createNonBlankTextSchema(MAX_REVIEW_NOTE_LENGTH),
+});
 
 export const getEditableBarSchema = z.object({ barId: idSchema });
 export const updateBarSchema = getEditableBarSchema.extend({

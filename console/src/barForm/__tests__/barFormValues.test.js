@@ -17,6 +17,13 @@ it.each(Object.keys(FEATURED_BARS))('converts the form values of %s back to its 
   expect(bar).toMatchObject(changes);
 });
 
+it('adds no UPC-E barcode to a bar whose EAN-8 is valid as both', () => {
+  const barcodes = ['00000012345670'];
+  const values = toFormValues(buildBar({ ...FEATURED_BARS.sambirano, barcodes }));
+
+  expect(barChangesSchema.parse(toBarChanges(values)).barcodes).toEqual(barcodes);
+});
+
 it.each([
   [{}, {}],
   [{ cocoaPercent: '' }, { cocoaPercent: null }],
