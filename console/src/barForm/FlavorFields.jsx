@@ -10,9 +10,11 @@ import {
   Text,
 } from '@mantine/core';
 
-import { estimateFlavorWheel } from '../../../functions/shared/flavorNotes.js';
+import {
+  estimateFlavorWheel,
+  MAX_FLAVOR_INTENSITY,
+} from '../../../functions/shared/flavorNotes.js';
 import { FLAVOR_TAGS, getFlavorTag } from '../../../functions/shared/flavorTags.js';
-import { MAX_FLAVOR_INTENSITY } from '../../../functions/shared/flavorNotes.js';
 import { FLAVOR_FAMILY_COLORS } from '../../../src/colors.js';
 
 const NEW_FLAVOR_INTENSITY = 3;
