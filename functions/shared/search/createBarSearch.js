@@ -5,6 +5,7 @@ import { createBarFilter } from './createBarFilter.js';
 import { createWordIndex } from './createWordIndex.js';
 import { matchQuery } from './matchQuery.js';
 import { matchWrapperText } from './matchWrapperText.js';
+import { selectFirstItems } from './selectFirstItems.js';
 
 const MATCH_COMPARATORS = {
   relevance: (first, second) =>
@@ -13,12 +14,8 @@ const MATCH_COMPARATORS = {
   newest: (first, second) => compareByRecency(first.bar, second.bar),
 };
 
-function selectPage(sortedBars, pageNumber) {
-  const offset = ((pageNumber ?? 1) - 1) * PAGE_SIZE;
-  return {
-    bars: sortedBars.slice(offset, offset + PAGE_SIZE).map(toBarSummary),
-    totalCount: sortedBars.length,
-  };
+function selectPage(sortedBars, pageEnd) {
+  return sortedBars.slice(pageEnd - PAGE_SIZE, pageEnd).map(toBarSummary);
 }
 
 /**
@@ -31,10 +28,10 @@ export function createBarSearch() {
 
   async function matchText(bars, { query, wrapperText }) {
     await index.update(bars);
-    return wrapperText ? matchWrapperText(index, wrapperText) : matchQuery(index, bars, query);
+    return wrapperText ? matchWrapperText(index, wrapperText) : matchQuery(index, query);
   }
 
-  // An update spans several tasks, and no other search may read the index in between.
+  // An update and a match each span several tasks, so they must not overlap with another search.
   function enqueueMatch(bars, input) {
     const runMatch = () => matchText(bars, input);
     previousSearch = previousSearch.then(runMatch, runMatch);
@@ -43,19 +40,23 @@ export function createBarSearch() {
 
   return async function searchBars(bars, input) {
     const passesFilters = createBarFilter(input);
+    const pageEnd = (input.pageNumber ?? 1) * PAGE_SIZE;
     if (!input.wrapperText && !input.query?.trim()) {
       const sortedBars = input.sort === 'newest' ? sortByRecency(bars) : sortByScore(bars);
-      return selectPage(sortedBars.filter(passesFilters), input.pageNumber);
+      const filteredBars = sortedBars.filter(passesFilters);
+      return { bars: selectPage(filteredBars, pageEnd), totalCount: filteredBars.length };
     }
 
     const { matches, isPartialMatch } = await enqueueMatch(bars, input);
-    const sortedBars = matches
-      .filter(({ bar }) => passesFilters(bar))
-      .sort(MATCH_COMPARATORS[input.sort ?? 'relevance'])
-      .map(({ bar }) => bar);
+    const filteredMatches = matches.filter(({ bar }) => passesFilters(bar));
+    const compareMatches = MATCH_COMPARATORS[input.sort ?? 'relevance'];
+    const firstBars = selectFirstItems(filteredMatches, pageEnd, compareMatches).map(
+      ({ bar }) => bar,
+    );
     return {
-      ...selectPage(sortedBars, input.pageNumber),
-      ...(isPartialMatch && sortedBars.length > 0 && { isPartialMatch }),
+      bars: selectPage(firstBars, pageEnd),
+      totalCount: filteredMatches.length,
+      ...(isPartialMatch && filteredMatches.length > 0 && { isPartialMatch }),
     };
   };
 }

@@ -1,6 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { splitWords } from '../normalizeText.js';
+import { mapInTasks } from './mapInTasks.js';
 
 export const FIELD_WEIGHTS = {
   ingredient: 0.3,
@@ -22,6 +23,7 @@ function createDocument(bar) {
   return {
     bar,
     makerWords: splitWords(bar.makerName ?? ''),
+    countryWords: splitWords(bar.origins[0]?.country ?? ''),
     nameWords,
     titleWords: nameWords.slice(0, splitName(bar.name.split(/,\s/)[0]).length),
   };
@@ -45,15 +47,6 @@ function weighWords({ bar, makerWords, nameWords, titleWords }) {
   }
   weights.delete('');
   return weights;
-}
-
-async function processInTasks(items, processItem) {
-  for (const [index, item] of items.entries()) {
-    if (index % BARS_PER_TASK === BARS_PER_TASK - 1) {
-      await new Promise((resolve) => setTimeout(resolve));
-    }
-    processItem(item);
-  }
 }
 
 /**
@@ -88,8 +81,8 @@ export function createWordIndex() {
     const currentBars = new Set(bars);
     const removedBars = [...documents.keys()].filter((bar) => !currentBars.has(bar));
     const addedBars = bars.filter((bar) => !documents.has(bar));
-    await processInTasks(removedBars, removeBar);
-    await processInTasks(addedBars, addBar);
+    await mapInTasks(removedBars, BARS_PER_TASK, removeBar);
+    await mapInTasks(addedBars, BARS_PER_TASK, addBar);
     indexedBars = bars;
   }
 

@@ -25,6 +25,22 @@ export function splitCompound(postings, word) {
   return [];
 }
 
+function hasAdjacentWords(words, [first, second]) {
+  return words.some((word, index) => word === first && words[index + 1] === second);
+}
+
+/** Returns the two words that `word` joins in a maker or name ("cotedor"), or else `[word]`. */
+export function splitJoinedWord(postings, word) {
+  const parts = findCompletions(postings, word).size > 0 ? [] : splitCompound(postings, word);
+  const isPhrase =
+    parts.length > 0 &&
+    [...postings.get(parts[0]).keys()].some(
+      ({ makerWords, nameWords }) =>
+        hasAdjacentWords(makerWords, parts) || hasAdjacentWords(nameWords, parts),
+    );
+  return isPhrase ? parts : [word];
+}
+
 /** Joins neighbors that are one indexed word ("val rhona"), unless both are indexed themselves. */
 export function joinSplitWords(postings, words) {
   const joinedWords = [];
@@ -39,6 +55,15 @@ export function joinSplitWords(postings, words) {
   return joinedWords;
 }
 
+/** Returns the singular and plural forms of `word` that prefix matching does not reach. */
+function listNumberForms(word) {
+  return [
+    word.replace(/(?<=...)s$/, ''),
+    word.replace(/(?<=...)ies$/, 'y'),
+    word.replace(/(?<=...)y$/, 'ies'),
+  ];
+}
+
 /** Returns a map from the indexed words that equal or complete `word` to their match quality. */
 export function findCompletions(postings, word) {
   const qualities = new Map();
@@ -47,8 +72,9 @@ export function findCompletions(postings, word) {
       qualities.set(match, MATCH_QUALITIES.prefix);
     }
   }
-  const singular = word.replace(/(?<=...)s$/, '');
-  if (postings.has(singular)) qualities.set(singular, MATCH_QUALITIES.prefix);
+  for (const form of listNumberForms(word)) {
+    if (postings.has(form)) qualities.set(form, MATCH_QUALITIES.prefix);
+  }
   if (postings.has(word)) qualities.set(word, MATCH_QUALITIES.exact);
   return qualities;
 }

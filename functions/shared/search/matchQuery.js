@@ -1,7 +1,13 @@
-import { sortByScore } from './barOrder.js';
-import { expandWord, findCompletions, joinSplitWords, mergeQualities } from './expandWord.js';
-import { isGenericPrefix, isGenericWord } from './genericWords.js';
+import {
+  expandWord,
+  findCompletions,
+  joinSplitWords,
+  mergeQualities,
+  splitJoinedWord,
+} from './expandWord.js';
+import { isGenericPrefix, isGenericWord, isProductClaim } from './genericWords.js';
 import { parseSearchText } from './parseSearchText.js';
+import { rateCandidates } from './rateCandidates.js';
 import { selectCandidates } from './selectCandidates.js';
 
 const TYPE_WORDS = ['dark', 'milk', 'white'];
@@ -20,13 +26,20 @@ function isDistinctive(postings, word) {
   return !isGenericPrefix(word) || (word.length >= MIN_WHOLE_WORD_LENGTH && postings.has(word));
 }
 
+/** Generic words select bars only in a query without a distinctive word. */
+function listSelectingWords(postings, words, hasConditions) {
+  const distinctiveWords = words.filter((word) => isDistinctive(postings, word));
+  if (distinctiveWords.length > 0) return distinctiveWords;
+  // "vegan" narrows "vegan milk", but "chocolate" must not narrow "milk chocolate".
+  return hasConditions ? words.filter(isProductClaim) : words;
+}
+
 /** `fragments` are too short or too generic to select bars, but may begin a word of the name. */
 function classifyWords(postings, words, percents) {
   const typeWords = words.filter((word) => TYPE_WORDS.includes(word));
   const otherWords = words.filter((word) => !TYPE_WORDS.includes(word));
-  const distinctiveWords = otherWords.filter((word) => isDistinctive(postings, word));
-  const hasOnlyGenericWords = distinctiveWords.length + typeWords.length + percents.length === 0;
-  const selectingWords = hasOnlyGenericWords ? otherWords : distinctiveWords;
+  const hasConditions = typeWords.length + percents.length > 0;
+  const selectingWords = listSelectingWords(postings, otherWords, hasConditions);
   const fragments = otherWords.filter(
     (word) => !selectingWords.includes(word) && (word.length === 1 || !isGenericWord(word)),
   );
@@ -47,10 +60,8 @@ function listConditions({ percents, bareNumbers, typeWords }) {
   return percents.length > 0 ? [hasPercent, ...typeConditions] : typeConditions;
 }
 
-/** Starts from the bars in score order, which leaves little for the final sort to do. */
-function selectByConditions(documents, bars, conditions) {
-  const candidates = sortByScore(bars)
-    .map((bar) => documents.get(bar))
+function selectByConditions(documents, conditions) {
+  const candidates = [...documents.values()]
     .filter((document) => conditions.every((condition) => condition(document)))
     .map((document) => ({ document, strength: 0 }));
   return { candidates, isPartialMatch: false };
@@ -82,28 +93,30 @@ function measureRelevance({ document, strength }, qualities, fragments) {
 }
 
 /**
- * Returns `{ matches: [{ bar, relevance }], isPartialMatch }` for a typed `query`. The match is
- * partial when no bar satisfies all of the query and the closest bars are returned instead.
+ * Resolves to `{ matches: [{ bar, relevance }], isPartialMatch }` for a typed `query`. The match
+ * is partial when no bar satisfies all of the query and the closest bars are returned instead.
  */
-export function matchQuery({ postings, documents }, bars, query) {
+export async function matchQuery({ postings, documents }, query) {
   const { words: typedWords, percents, bareNumbers } = parseSearchText(query);
-  const words = [...new Set(joinSplitWords(postings, typedWords))].slice(0, MAX_WORD_COUNT);
+  const respacedWords = joinSplitWords(postings, typedWords).flatMap((word) =>
+    splitJoinedWord(postings, word),
+  );
+  const words = [...new Set(respacedWords)].slice(0, MAX_WORD_COUNT);
   const { typeWords, selectingWords, fragments } = classifyWords(postings, words, percents);
   const conditions = listConditions({ percents, bareNumbers, typeWords });
   const terms = selectingWords.map((word) => expandWord(postings, word));
 
   const hasOnlyConditions = terms.length === 0 && conditions.length > 0;
   const { candidates, isPartialMatch } = hasOnlyConditions
-    ? selectByConditions(documents, bars, conditions)
+    ? selectByConditions(documents, conditions)
     : selectCandidates(postings, terms, conditions);
 
   const qualities = mergeQualities([
     ...words.map((word) => findCompletions(postings, word)),
     ...terms.map((term) => term.corrections),
   ]);
-  const matches = candidates.map((candidate) => ({
-    bar: candidate.document.bar,
-    relevance: measureRelevance(candidate, qualities, fragments),
-  }));
+  const matches = await rateCandidates(candidates, (candidate) =>
+    measureRelevance(candidate, qualities, fragments),
+  );
   return { matches, isPartialMatch };
 }

@@ -1,8 +1,8 @@
-import { splitWords } from '../normalizeText.js';
 import { FIELD_WEIGHTS } from './createWordIndex.js';
 import { joinSplitWords, MATCH_QUALITIES, mergeQualities, splitCompound } from './expandWord.js';
 import { isGenericWord } from './genericWords.js';
 import { parseSearchText } from './parseSearchText.js';
+import { rateCandidates } from './rateCandidates.js';
 import { removeSmallPrint } from './removeSmallPrint.js';
 
 const MIN_SELECTING_LENGTH = 3;
@@ -45,14 +45,14 @@ function readWrapperText(postings, wrapperText) {
 }
 
 function findCandidates(postings, words) {
-  const candidates = new Set();
+  const documents = new Set();
   for (const word of words) {
     if (word.length < MIN_SELECTING_LENGTH || isGenericWord(word)) continue;
     postings.get(word).forEach((fieldWeight, document) => {
-      if (fieldWeight >= FIELD_WEIGHTS.name) candidates.add(document);
+      if (fieldWeight >= FIELD_WEIGHTS.name) documents.add(document);
     });
   }
-  return candidates;
+  return [...documents].map((document) => ({ document }));
 }
 
 /** Returns a function that weighs a word from 0 to 1, by its length and its rarity in the index. */
@@ -83,7 +83,7 @@ function measureEvidence(words, { qualities, weighWord }) {
   return matchedWeight && matchedWeight * (matchedWeight / totalWeight) ** 2;
 }
 
-function measureRelevance({ bar, makerWords, nameWords, titleWords }, reading) {
+function measureRelevance({ bar, makerWords, nameWords, titleWords, countryWords }, reading) {
   const omitMakerWords = (words) => words.filter((word) => !makerWords.includes(word));
   const isMakerRepeated = makerWords.some((word) => reading.repeatedWords.has(word));
   const maker =
@@ -92,27 +92,27 @@ function measureRelevance({ bar, makerWords, nameWords, titleWords }, reading) {
     measureEvidence(omitMakerWords(titleWords), reading),
     measureEvidence(omitMakerWords(nameWords), reading),
   );
-  const origin = measureEvidence(splitWords(bar.origins[0]?.country ?? ''), reading);
+  const origin = measureEvidence(countryWords, reading);
   const relevance =
     maker + name + origin * ORIGIN_WEIGHT + Math.sqrt(maker * name) * MAKER_AND_NAME_WEIGHT;
   return reading.percents.has(bar.cocoaPercent) ? relevance * PERCENT_FACTOR : relevance;
 }
 
 /**
- * Returns `{ matches: [{ bar, relevance }] }` for the recognized text of a wrapper. Most of that
+ * Resolves to `{ matches: [{ bar, relevance }] }` for the recognized text of a wrapper. Most of that
  * text is noise, so it measures how much of each bar's maker and name appears in the text.
  */
-export function matchWrapperText(index, wrapperText) {
+export async function matchWrapperText(index, wrapperText) {
   const { postings } = index;
   const reading = {
     ...readWrapperText(postings, wrapperText),
     weighWord: createWordWeigher(index),
   };
 
-  const matches = [...findCandidates(postings, reading.qualities.keys())].map((document) => ({
-    bar: document.bar,
-    relevance: measureRelevance(document, reading),
-  }));
+  const candidates = findCandidates(postings, reading.qualities.keys());
+  const matches = await rateCandidates(candidates, ({ document }) =>
+    measureRelevance(document, reading),
+  );
   const bestRelevance = matches.reduce((best, { relevance }) => Math.max(best, relevance), 0);
   const minRelevance = Math.max(MIN_RELEVANCE, bestRelevance * MIN_RELATIVE_RELEVANCE);
   return { matches: matches.filter(({ relevance }) => relevance >= minRelevance) };

@@ -91,6 +91,20 @@ describe('a typed query', () => {
     expect(await searchIds({ query: 'copperkettle' })).toHaveLength(3);
   });
 
+  it('prefers a maker typed without spaces to a similar word', async () => {
+    const bars = [...BARS, createBar('Condor', 'Camino')];
+    expect(await searchIds({ query: 'cotedor' }, bars)).toEqual(["Côte d'Or Lait Noisettes"]);
+  });
+
+  it.each(['cherry', 'cherries'])('%s finds the singular and the plural', async (query) => {
+    const bars = [createBar('Nordkyst', 'Cherry'), createBar('Nordkyst', 'Cherries')];
+    expect(await searchIds({ query }, bars)).toHaveLength(2);
+  });
+
+  it.each(['organic dark chocolate', 'organic 70'])('%s selects by the claim', async (query) => {
+    expect(await searchIds({ query })).toEqual(['Fernhollow Organic Single Origin Dark Chocolate']);
+  });
+
   it.each(['hazel', 'hazelnut', 'hazelnuts'])(
     '%s finds the name, then its translation, then the ingredient',
     async (query) => {
@@ -186,6 +200,18 @@ describe('the word index', () => {
 
     expect(await Promise.race([search, otherTask])).toBe('other task');
     expect((await search).totalCount).toBe(1000);
+  });
+
+  it('lets other tasks run while it rates many matches', async () => {
+    const bars = Array.from({ length: 5001 }, (unused, index) => ({ ...BARS[0], id: `${index}` }));
+    const searchManyBars = createBarSearch();
+    await searchManyBars(bars, { query: 'caramel' });
+    const otherTask = new Promise((resolve) => setTimeout(resolve, 0, 'other task'));
+
+    const search = searchManyBars(bars, { query: 'caramel' });
+
+    expect(await Promise.race([search, otherTask])).toBe('other task');
+    expect((await search).totalCount).toBe(5001);
   });
 
   it('gives the results of a new index after any update, for any text', async () => {
