@@ -33,12 +33,18 @@ export function queryBarsChangedAfter(firestore, time) {
   return firestore.collection('bars').where('changedAt', '>', time);
 }
 
-/** Returns `catalog` with the bar `documents` applied; the same object if they change nothing. */
-export function applyBarChanges(catalog, documents) {
-  const changes = documents
+/** Returns `[id, indexed bar]` for each of the bar `documents`, with null for an unlisted bar. */
+export function toBarChanges(documents) {
+  return documents
     .map((document) => document.data())
-    .map((bar) => [bar.id, isListedBar(bar) ? toIndexedBar(bar) : undefined])
-    .filter(([id, bar]) => JSON.stringify(bar) !== JSON.stringify(catalog.barsById.get(id)));
+    .map((bar) => [bar.id, isListedBar(bar) ? toIndexedBar(bar) : null]);
+}
+
+/** Returns `catalog` with `barChanges` applied; the same object if they change nothing. */
+export function applyBarChanges(catalog, barChanges) {
+  const changes = barChanges.filter(
+    ([id, bar]) => JSON.stringify(bar) !== JSON.stringify(catalog.barsById.get(id) ?? null),
+  );
   if (changes.length === 0) return catalog;
 
   const barsById = new Map(catalog.barsById);

@@ -5,19 +5,36 @@ import { brotliCompress, brotliDecompress, constants } from 'node:zlib';
 import { FieldPath, Timestamp } from 'firebase-admin/firestore';
 
 import { deleteQueryResults } from '../firestore/deleteQueryResults.js';
+import { retryOnConflict } from '../firestore/retryOnConflict.js';
 import { isListedBar } from './barRepository.js';
-import { getSettledTime, queryBarsChangedAfter, toIndexedBar } from './catalogChanges.js';
+import {
+  applyBarChanges,
+  getSettledTime,
+  queryBarsChangedAfter,
+  toBarChanges,
+  toIndexedBar,
+} from './catalogChanges.js';
 
 /** A snapshot in another format is ignored until `compactCatalogSnapshot` replaces it. */
 const SNAPSHOT_FORMAT = 1;
 const READ_PAGE_SIZE = 1000;
 const BARS_PER_CHUNK = 5000;
+/** More changes than this indicate an import, which writes a whole snapshot itself. */
+const MAX_PATCH_BAR_COUNT = 2000;
 /** Firestore limits a document to 1 MiB. */
-const MAX_CHUNK_BYTES = 1_000_000;
+const MAX_DOCUMENT_BYTES = 1_000_000;
 const COMPRESSION_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
 
 const compress = promisify(brotliCompress);
 const decompress = promisify(brotliDecompress);
+
+function encodeJson(value) {
+  return compress(JSON.stringify(value), COMPRESSION_OPTIONS);
+}
+
+async function decodeJson(bytes) {
+  return JSON.parse(await decompress(bytes));
+}
 
 function getManifestReference(firestore) {
   return firestore.collection('catalogSnapshots').doc(`format${SNAPSHOT_FORMAT}`);
@@ -43,8 +60,8 @@ async function readListedBars(firestore) {
 
 async function encodeChunks(bars) {
   if (bars.length <= BARS_PER_CHUNK) {
-    const bytes = await compress(JSON.stringify(bars), COMPRESSION_OPTIONS);
-    if (bytes.length <= MAX_CHUNK_BYTES) return [bytes];
+    const bytes = await encodeJson(bars);
+    if (bytes.length <= MAX_DOCUMENT_BYTES) return [bytes];
   }
   const splitIndex = Math.min(BARS_PER_CHUNK, Math.ceil(bars.length / 2));
   return [
@@ -82,15 +99,47 @@ export async function compactCatalogSnapshot(firestore) {
   await writeCatalogSnapshot(firestore);
 }
 
-/** Returns the indexed `bars` as of `readTime`. Without a snapshot every bar counts as changed. */
+/** Returns the `barChanges` that the manifest adds to its chunks, and the time that they cover. */
+async function readPatch({ patch, readTime }) {
+  if (!patch) return { barChanges: [], readTime };
+  return { barChanges: await decodeJson(patch.bytes), readTime: patch.readTime };
+}
+
+async function attemptPatch(firestore) {
+  const manifest = await getManifestReference(firestore).get();
+  if (!manifest.exists) return;
+  const { barChanges, readTime } = await readPatch(manifest.data());
+  const changes = await queryBarsChangedAfter(firestore, readTime).limit(MAX_PATCH_BAR_COUNT).get();
+  const patchedBars = new Map([...barChanges, ...toBarChanges(changes.docs)]);
+  if (changes.empty || patchedBars.size >= MAX_PATCH_BAR_COUNT) return;
+
+  const patch = {
+    bytes: await encodeJson([...patchedBars]),
+    readTime: getSettledTime(changes.readTime),
+  };
+  if (patch.bytes.length > MAX_DOCUMENT_BYTES || patch.readTime <= readTime) return;
+  await manifest.ref.update({ patch }, { lastUpdateTime: manifest.updateTime });
+}
+
+/** Copies the bars changed since the snapshot into its manifest, where they cost no extra read. */
+export function patchCatalogSnapshot(firestore) {
+  return retryOnConflict(() => attemptPatch(firestore));
+}
+
+function createCatalog(bars) {
+  return { bars, barsById: new Map(bars.map((bar) => [bar.id, bar])) };
+}
+
+/** Returns the `catalog` as of `readTime`. Without a snapshot every bar counts as changed. */
 export async function readCatalogSnapshot(firestore) {
   const manifest = (await getManifestReference(firestore).get()).data();
-  if (!manifest) return { bars: [], readTime: Timestamp.fromMillis(0) };
+  if (!manifest) return { catalog: createCatalog([]), readTime: Timestamp.fromMillis(0) };
 
   const references = manifest.chunkIds.map((id) => getChunkCollection(firestore).doc(id));
   const bars = [];
   for (const chunk of await firestore.getAll(...references)) {
-    bars.push(...JSON.parse(await decompress(chunk.get('bytes'))));
+    bars.push(...(await decodeJson(chunk.get('bytes'))));
   }
-  return { bars, readTime: manifest.readTime };
+  const { barChanges, readTime } = await readPatch(manifest);
+  return { catalog: applyBarChanges(createCatalog(bars), barChanges), readTime };
 }

@@ -2,8 +2,13 @@ import * as logger from 'firebase-functions/logger';
 
 import { SECOND_MS } from '../../shared/durations.js';
 import { createBarSearch } from '../../shared/search/createBarSearch.js';
-import { applyBarChanges, getSettledTime, queryBarsChangedAfter } from './catalogChanges.js';
-import { readCatalogSnapshot } from './catalogSnapshot.js';
+import {
+  applyBarChanges,
+  getSettledTime,
+  queryBarsChangedAfter,
+  toBarChanges,
+} from './catalogChanges.js';
+import { patchCatalogSnapshot, readCatalogSnapshot } from './catalogSnapshot.js';
 
 /** A request that finds the catalog this old starts a refresh, without waiting for it. */
 const REFRESH_AGE_MS = 2 * SECOND_MS;
@@ -11,18 +16,20 @@ const REFRESH_AGE_MS = 2 * SECOND_MS;
 const MAX_AGE_MS = 4 * SECOND_MS;
 /** This many changes indicate an import, whose snapshot is cheaper to read than its bars. */
 const RELOAD_CHANGE_COUNT = 500;
+/** A cold instance pays one read per change that the snapshot lacks, so it may lack only a few. */
+const PATCH_CHANGE_COUNT = 5;
 
 function advanceState({ catalog, cursor }, changes) {
   const settledTime = getSettledTime(changes.readTime);
   return {
-    catalog: applyBarChanges(catalog, changes.docs),
+    catalog: applyBarChanges(catalog, toBarChanges(changes.docs)),
+    changedBarIds: changes.docs.map((document) => document.id),
     cursor: settledTime > cursor ? settledTime : cursor,
   };
 }
 
 async function loadState(firestore) {
-  const { bars, readTime } = await readCatalogSnapshot(firestore);
-  const catalog = { bars, barsById: new Map(bars.map((bar) => [bar.id, bar])) };
+  const { catalog, readTime } = await readCatalogSnapshot(firestore);
   const changes = await queryBarsChangedAfter(firestore, readTime).get();
   return advanceState({ catalog, cursor: readTime }, changes);
 }
@@ -42,11 +49,23 @@ export function createCatalogIndex(firestore, getTimeMs = Date.now) {
   let state = null;
   let refreshedAtMs = -Infinity;
   let pendingRefresh = null;
+  const unpatchedBarIds = new Set();
+
+  /** Waits for a refresh without changes: only then has each earlier change settled. */
+  function patchSnapshotAfterBurst(changedBarIds) {
+    changedBarIds.forEach((id) => unpatchedBarIds.add(id));
+    if (changedBarIds.length > 0 || unpatchedBarIds.size < PATCH_CHANGE_COUNT) return;
+    unpatchedBarIds.clear();
+    patchCatalogSnapshot(firestore).catch((error) =>
+      logger.warn('The snapshot patch failed', error),
+    );
+  }
 
   async function refreshState() {
     const startedAtMs = getTimeMs();
     state = await (state ? updateState(firestore, state) : loadState(firestore));
     refreshedAtMs = startedAtMs;
+    patchSnapshotAfterBurst(state.changedBarIds);
   }
 
   function startRefresh() {

@@ -46,6 +46,25 @@ it('loads a snapshot without reading its bars, then the later changes', async ()
   expect((await runQuery.mock.results[0].value).size).toBe(1);
 });
 
+it('spares a cold instance the reads of a burst of changes that another instance saw', async () => {
+  const { id } = await storeTestBar(firestore, { name: 'Alpha' });
+  await writeCatalogSnapshot(firestore);
+  await catalogIndex.getCatalog();
+  await storeTestBar(firestore, { id, status: 'pending' });
+  await Promise.all(Array.from({ length: 25 }, () => storeTestBar(firestore, { name: 'Beta' })));
+  await waitUntil(async () => {
+    timeMs += 5000;
+    await catalogIndex.getCatalog();
+    expect((await firestore.doc('catalogSnapshots/format1').get()).get('patch')).toBeDefined();
+  });
+  const runQuery = jest.spyOn(Query.prototype, 'get');
+
+  const { bars } = await createCatalogIndex(firestore).getCatalog();
+
+  expect(bars.map((bar) => bar.name)).toEqual(Array(25).fill('Beta'));
+  expect((await runQuery.mock.results.at(-1).value).size).toBe(0);
+});
+
 it('reads nothing for a search shortly after another', async () => {
   await storeTestBar(firestore, { name: 'Alpha' });
   await searchNames('alpha');
