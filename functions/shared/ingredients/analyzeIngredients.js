@@ -29,7 +29,7 @@ export function analyzeIngredients({
   );
   return {
     allergens: collectAllergens([...scopedEntriesByIngredient.flat(), ...statementEntries]),
-    labelScore: scoreLabel(entriesByIngredient, origins),
+    labelScore: scoreLabel(entriesByIngredient, { origins, cocoaPercent }),
     ingredientNotes: explainIngredients(entriesByIngredient, cocoaPercent),
   };
 }

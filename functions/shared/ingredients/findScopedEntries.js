@@ -12,6 +12,7 @@ const DELIMITER_PATTERN = new RegExp(
     `(?<absence>${ABSENCE_PATTERN.source})`,
     `(?<trace>${TRACE_PATTERN.source})`,
     `(?<reset>${CONTAINS_PATTERN.source}|${HEADING_PATTERN.source}|\\.(?!\\d))`,
+    '(?<contrast>\\b(?:but|aber|pero)\\b)',
     '(?<opening>[([{])',
     '(?<closing>[)\\]}])',
     '(?<comma>[,;])',
@@ -22,12 +23,17 @@ const DELIMITER_PATTERN = new RegExp(
 /** Forms in which an ingredient list names things, but a list of traces does not. */
 const RECIPE_KEYS = ['milk powder', 'milk fat', 'emulsifier', 'vanilla', 'salt'];
 
+/** An item such as "hazelnuts 12%". A list of traces gives no amounts. */
+const MEASURED_ITEM_PATTERN = /^\s*(?:\p{L}+ ){1,3}\d+(?:\.\d+)? ?%\s*$/u;
+
 /** Labels often omit the period between a statement and the ingredients that follow it. */
-function resumesIngredientList(entry, { scope, itemCount }) {
+function resumesIngredientList(entry, itemText, { scope, itemCount }) {
   if (entry.role === 'cocoa') return true;
-  const isRecipeEntry =
-    entry.role === 'sugar' || (itemCount > 0 && RECIPE_KEYS.includes(entry.key));
-  return scope === 'trace' && isRecipeEntry;
+  if (scope !== 'trace') return false;
+  if (entry.role === 'sugar') return true;
+  // The first item is the statement's own object: "may contain milk powder".
+  if (itemCount === 0 && entry.allergen) return false;
+  return RECIPE_KEYS.includes(entry.key) || MEASURED_ITEM_PATTERN.test(itemText);
 }
 
 /** Rewrites forms in which a word takes its meaning from a neighbouring phrase. */
@@ -48,8 +54,9 @@ function createFrame(scope, endsAtComma = false) {
 
 /** Returns the stack of frames, innermost first, that holds after `delimiter`. */
 function applyDelimiter([frame, ...outerFrames], delimiter) {
-  const { absence, trace, reset, opening, closing, comma } = delimiter.groups;
+  const { absence, trace, reset, contrast, opening, closing, comma } = delimiter.groups;
   if (reset) return [frame, ...outerFrames].map(() => createFrame('present'));
+  if (contrast && frame.scope === 'absent') return [createFrame('present'), ...outerFrames];
   if (opening) return [createFrame(frame.scope), frame, ...outerFrames];
   if (closing && outerFrames.length > 0) return outerFrames;
   if (trace) return [createFrame('trace'), ...outerFrames];
@@ -73,8 +80,9 @@ export function findScopedEntries(labelText) {
   let startIndex = 0;
   for (const delimiter of `${foldText(text)}.`.matchAll(DELIMITER_PATTERN)) {
     const [frame] = frames;
-    for (const entry of findGlossaryEntries(text.slice(startIndex, delimiter.index))) {
-      if (resumesIngredientList(entry, frame)) frame.scope = 'present';
+    const itemText = text.slice(startIndex, delimiter.index);
+    for (const entry of findGlossaryEntries(itemText)) {
+      if (resumesIngredientList(entry, itemText, frame)) frame.scope = 'present';
       scopedEntries.push({ entry, scope: frame.scope });
     }
     frames = applyDelimiter(frames, delimiter);

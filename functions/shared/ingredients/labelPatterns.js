@@ -34,7 +34,7 @@ export const TRACE_PATTERN = createPattern([
 /** Starts a statement of what the bar contains. "Contains 2% or less of" continues a list. */
 export const CONTAINS_PATTERN = createPattern([
   '(?:contains?|contient|contiene|enthalt)\\b(?!:? ?(?:\\d|less|moins|one or|cocoa solids))',
-  'allerg[a-z]* ?(?::|advice|information)',
+  '(?<!following )allerg[a-z]* ?(?::|advice|information)',
   'for allergens',
 ]);
 

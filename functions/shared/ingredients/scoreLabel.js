@@ -1,6 +1,7 @@
 const BASE_POINTS = 20;
 const CRITERION_POINTS = 10;
 const MIN_RECOGNIZED_SHARE = 0.5;
+const MIN_UNSWEETENED_COCOA_PERCENT = 95;
 
 function isSweetening(entry) {
   return entry.role === 'sugar' || entry.role === 'sweetener';
@@ -48,16 +49,27 @@ function checkAdditives(entries) {
     : { text: 'No artificial flavor or PGPR listed', isPositive: true };
 }
 
+/** A list without a sweetener is more often truncated or untranslated than sugar-free. */
+function isPlausiblyUnsweetened(entries, recognizedShare, cocoaPercent) {
+  if (cocoaPercent !== null && cocoaPercent >= MIN_UNSWEETENED_COCOA_PERCENT) return true;
+  if (recognizedShare < 1) return false;
+  // Chocolate whose own ingredients are not listed usually holds sugar.
+  if (!entries.some(({ role, key }) => role === 'cocoa' && key !== 'chocolate')) return false;
+  return cocoaPercent === null || entries.some((entry) => entry.role !== 'cocoa');
+}
+
 /**
  * Applies the rubric of docs/scoring.md to the glossary entries of each ingredient. Returns null
- * for a list that is mostly unrecognized or names no cocoa ingredient.
+ * for a list that is mostly unrecognized, names no cocoa ingredient or seems to lack its sugar.
  */
-export function scoreLabel(entriesByIngredient, origins) {
+export function scoreLabel(entriesByIngredient, { origins, cocoaPercent }) {
   const entries = entriesByIngredient.flatMap(removeCompoundName);
   const recognizedCount = entriesByIngredient.filter((matches) => matches.length > 0).length;
+  const recognizedShare = recognizedCount / entriesByIngredient.length;
   const isReadable =
     entries.some((entry) => entry.role === 'cocoa') &&
-    recognizedCount >= entriesByIngredient.length * MIN_RECOGNIZED_SHARE;
+    recognizedShare >= MIN_RECOGNIZED_SHARE &&
+    (entries.some(isSweetening) || isPlausiblyUnsweetened(entries, recognizedShare, cocoaPercent));
   if (!isReadable) return null;
 
   const reasons = [

@@ -1,7 +1,7 @@
 import { normalizeText } from '../normalizeText.js';
 
 /** Stands for punctuation. No phrase spans it, so "cocoa, butter" is not cocoa butter. */
-export const BOUNDARY_TOKEN = ',';
+const BOUNDARY_TOKEN = ',';
 
 const IGNORED_WORDS = new Set(
   'a al au aux con d de del della des di du en in l la le of organic bio pur pure'.split(' '),

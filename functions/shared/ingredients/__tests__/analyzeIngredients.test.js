@@ -17,6 +17,8 @@ describe('label score', () => {
     ['Kakaomasse', [], 50],
     ['cocoa, sugar, orange oil, no artificial flavors', [], 50],
     ['sucre, pâte de cacao', [], 40],
+    ["poudre d'agave, pâte de cacao", [], 40],
+    ['cukier, miazga kakaowa', [], 40],
     ['chocolate (sugar, cocoa mass), almonds', [], 40],
     ['pasta di cacao, zucchero, burro anidro', [], 40],
     ['cacao, azúcar, emulgente E-476', [], 40],
@@ -42,6 +44,23 @@ describe('label score', () => {
       expect(analyzeText(text, { origins: [PERU] }).labelScore).toBeNull();
     },
   );
+
+  it.each([
+    ['pâte de cacao, qucre, beurre de cacao', null],
+    ['cocoa mass, cocoa butter', 70],
+    ['la maison du chocolat', null],
+  ])('gives no score for "%s" at %s percent, which lacks its sugar', (text, cocoaPercent) => {
+    expect(analyzeText(text, { cocoaPercent }).labelScore).toBeNull();
+  });
+
+  it.each([
+    ['cocoa mass', 100],
+    ['cocoa mass, inulin', 80],
+  ])('reports no sugar in "%s" at %i percent', (text, cocoaPercent) => {
+    const { reasons } = analyzeText(text, { cocoaPercent }).labelScore;
+
+    expect(reasons).toContainEqual({ text: 'No sugar listed', isPositive: true });
+  });
 });
 
 describe('ingredient notes', () => {

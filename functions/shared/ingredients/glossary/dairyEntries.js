@@ -5,7 +5,7 @@ export const DAIRY_ENTRIES = [
     allergen: 'milk',
     explanation: 'Softens the cocoa and makes the bar creamier.',
     terms: `milk, dairy, lait, laitier, laitiere, lacte, latte, latticini, leche, lacteo,
-      lactea, leite`,
+      lactea, cajeta, leite`,
     stems: 'milch, milk, melk, mjolk, maelk, mlek, mlec',
   },
   {
@@ -38,7 +38,7 @@ export const DAIRY_ENTRIES = [
     role: 'fat',
     allergen: 'milk',
     explanation: 'Dairy butter, most often part of a caramel, biscuit or filling.',
-    terms: 'butter, beurre, burro, mantequilla, manteiga, boter',
+    terms: 'butter, beurre, burro, mantequilla, manteca de vaca, manteiga, boter',
     stems: 'butter',
   },
   {
@@ -46,8 +46,8 @@ export const DAIRY_ENTRIES = [
     name: 'Cream',
     allergen: 'milk',
     explanation: 'Adds richness and a rounder dairy taste.',
-    terms: 'cream, creme, panna, nata, crema',
-    stems: 'sahne, rahm, cream',
+    terms: 'cream, creme, panna, nata, crema, obers',
+    stems: 'sahne, rahm, schlagober, cream',
   },
   {
     key: 'whey',
@@ -82,6 +82,6 @@ export const DAIRY_ENTRIES = [
     explanation: 'Yogurt, buttermilk or cheese, which adds a slight tang.',
     terms: `yogurt, yoghurt, yogur, yaourt, kefir, skyr, buttermilk, babeurre, latticello,
       cheese, fromage, formaggio, queso, mascarpone, ricotta, quark, kase`,
-    stems: 'joghurt, buttermilch, frischkase',
+    stems: 'joghurt, buttermilch, frischkase, quarkpulver, topfen',
   },
 ];
