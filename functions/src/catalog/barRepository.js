@@ -1,5 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { ApiError } from '../http/ApiError.js';
+
 export function getBarReference(firestore, barId) {
   return firestore.collection('bars').doc(barId);
 }
@@ -19,11 +21,20 @@ export async function readBar(firestore, barId) {
 }
 
 /** A pending bar is visible only to its author and to curators. */
-export function isBarVisible(bar, caller) {
+function isBarVisible(bar, caller) {
   if (bar.status === 'published') return true;
   return (
     caller.userId !== null && (bar.authorId === caller.userId || caller.token.curator === true)
   );
+}
+
+/** Like `readBar`, but throws not_found if the bar is missing or hidden from `caller`. */
+export async function readVisibleBar(firestore, barId, caller) {
+  const bar = await readBar(firestore, barId);
+  if (!bar || !isBarVisible(bar, caller)) {
+    throw new ApiError('not_found', `No bar has barId ${barId}`);
+  }
+  return bar;
 }
 
 /**

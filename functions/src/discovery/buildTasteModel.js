@@ -1,6 +1,6 @@
 import { getBarFeatures, getFlavorFeatures } from './getBarFeatures.js';
 
-export const MIN_LOVED_RATING = 4;
+const MIN_LOVED_RATING = 4;
 
 /** The baseline starts at this rating, which counts as `BASELINE_PRIOR_COUNT` ratings. */
 const NEUTRAL_RATING = 3.25;

@@ -2,17 +2,17 @@ import { z } from 'zod';
 
 import { emptySchema, idSchema } from '../../shared/schemas/fieldSchemas.js';
 import { readEntitlement } from '../billing/readEntitlement.js';
-import { isBarVisible, readBar } from '../catalog/barRepository.js';
+import { readVisibleBar } from '../catalog/barRepository.js';
 import { toIndexedBar } from '../catalog/catalogChanges.js';
 import { ApiError } from '../http/ApiError.js';
 import { findSimilarBars } from './findSimilarBars.js';
 import { getRecommendations } from './getRecommendations.js';
 
 async function getSimilarBars({ firestore, catalogIndex }, caller, { barId }) {
-  const [bar, { bars }] = await Promise.all([readBar(firestore, barId), catalogIndex.getCatalog()]);
-  if (!bar || !isBarVisible(bar, caller)) {
-    throw new ApiError('not_found', `No bar has barId ${barId}`);
-  }
+  const [bar, { bars }] = await Promise.all([
+    readVisibleBar(firestore, barId, caller),
+    catalogIndex.getCatalog(),
+  ]);
   return { similarBars: findSimilarBars(toIndexedBar(bar), bars) };
 }
 

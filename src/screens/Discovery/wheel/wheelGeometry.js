@@ -1,6 +1,6 @@
 import { MAX_FLAVOR_INTENSITY } from '../../../../functions/shared/flavorNotes.js';
 
-export const HUB_RADIUS = 15;
+const HUB_RADIUS = 15;
 /** A stroke of twice this width rounds the corners of a petal. */
 export const CORNER_RADIUS = 4;
 const PETAL_GAP = 4;
