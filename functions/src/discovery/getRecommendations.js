@@ -2,10 +2,10 @@ import { toBarSummary } from '../../shared/barSummary.js';
 import { buildHomeShelves } from '../catalog/buildHomeShelves.js';
 import { getRecordCollection } from '../journal/journalRepository.js';
 import { buildTasteModel } from './buildTasteModel.js';
+import { readTastedBarIds } from './readTastedBarIds.js';
 import { explainRecommendation, rankBars, selectRecommendedBars } from './recommendBars.js';
 
 export const MAX_MODEL_TASTING_COUNT = 200;
-const MAX_READ_TASTING_COUNT = 5000;
 /** A smaller catalog has too few good bars to fill two different shelves. */
 const MIN_DISTINCT_SHELF_BAR_COUNT = 100;
 
@@ -13,7 +13,7 @@ const MIN_DISTINCT_SHELF_BAR_COUNT = 100;
 async function readLatestTastings(firestore, userId) {
   const snapshot = await getRecordCollection(firestore, userId, 'tastings')
     .orderBy('createdAt', 'desc')
-    .limit(MAX_READ_TASTING_COUNT)
+    .limit(MAX_MODEL_TASTING_COUNT)
     .select('barId', 'rating', 'flavorTags')
     .get();
   return snapshot.docs.map((document) => document.data());
@@ -31,8 +31,13 @@ export async function getRecommendations({ firestore, catalogIndex }, { userId }
     catalogIndex.getCatalog(),
     userId ? readLatestTastings(firestore, userId) : [],
   ]);
-  const tasteModel = buildTasteModel(tastings.slice(0, MAX_MODEL_TASTING_COUNT), barsById);
-  const excludedBarIds = new Set(listExcludedBarIds(bars, tastings));
+  const tasteModel = buildTasteModel(tastings, barsById);
+  const mayHaveOlderTastings = tastings.length === MAX_MODEL_TASTING_COUNT;
+  const excludedBarIds = new Set(
+    mayHaveOlderTastings
+      ? await readTastedBarIds(firestore, userId)
+      : listExcludedBarIds(bars, tastings),
+  );
   const rankedBars = rankBars(bars, tasteModel).filter((bar) => !excludedBarIds.has(bar.id));
 
   return {

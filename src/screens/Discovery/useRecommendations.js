@@ -6,6 +6,7 @@ import { barSummarySchema } from '../../data/barSchemas.js';
 import { useApiQuery } from '../../hooks/useApiQuery.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useViewer } from '../../hooks/useViewer.js';
+import { getSyncedTastingsVersion } from './getSyncedTastingsVersion.js';
 
 const STORAGE_NAME = 'recommendations';
 
@@ -33,6 +34,15 @@ function useStoredResponse(freshResponse) {
   }).data;
 }
 
+/** Loading the journal from the device or closing it changes nothing on the server. */
+function haveSyncedTastingsChanged(state, previousState) {
+  if (state.status !== 'ready' || previousState.status !== 'ready') return false;
+  return (
+    getSyncedTastingsVersion(state.journal.tastings) !==
+    getSyncedTastingsVersion(previousState.journal.tastings)
+  );
+}
+
 /** Returns the recommendations of a Premium viewer, and refetches them when a rating has synced. */
 export function useRecommendations() {
   const { stores } = useRuntime();
@@ -42,7 +52,7 @@ export function useRecommendations() {
   useEffect(
     () =>
       stores.journal.subscribe((state, previousState) => {
-        if (state.unsyncedCount === 0 && previousState.unsyncedCount > 0) refetch();
+        if (haveSyncedTastingsChanged(state, previousState)) refetch();
       }),
     [stores, refetch],
   );

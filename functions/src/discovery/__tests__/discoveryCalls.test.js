@@ -62,6 +62,17 @@ async function createPremiumUser(ratingsByBarKey = {}) {
   return user;
 }
 
+/** Stores as many new tastings as the taste model reads. */
+async function fillTasteModel({ userId }) {
+  const { firestore } = server.services;
+  const batch = firestore.batch();
+  for (let index = 0; index < MAX_MODEL_TASTING_COUNT; index += 1) {
+    const tasting = createTasting({ barId: bars.peru.id });
+    batch.set(getRecordCollection(firestore, userId, 'tastings').doc(tasting.id), tasting);
+  }
+  await batch.commit();
+}
+
 async function listRecommendedNames(caller) {
   const { recommendations } = await caller.call('getRecommendations');
   return recommendations.map(({ bar }) => bar.name);
@@ -150,18 +161,21 @@ describe('getRecommendations', () => {
 
   it('leaves out a bar tasted before the tastings that the model reads', async () => {
     const user = await createPremiumUser({ smokeOne: 5 });
-    const { firestore } = server.services;
-    const batch = firestore.batch();
-    for (let index = 0; index < MAX_MODEL_TASTING_COUNT; index += 1) {
-      const tasting = createTasting({ barId: bars.peru.id });
-      batch.set(getRecordCollection(firestore, user.userId, 'tastings').doc(tasting.id), tasting);
-    }
-    await batch.commit();
+    await fillTasteModel(user);
 
     const names = await listRecommendedNames(user);
 
     expect(names).toContain('smokeTwo');
     expect(names).not.toContain('smokeOne');
+  });
+
+  it('leaves out a bar that was added to a long journal since the last call', async () => {
+    const user = await createPremiumUser({ smokeOne: 5 });
+    await fillTasteModel(user);
+    await user.call('getRecommendations');
+    await user.call('saveTasting', { tasting: createTasting({ barId: bars.smokeTwo.id }) });
+
+    expect(await listRecommendedNames(user)).not.toContain('smokeTwo');
   });
 });
 

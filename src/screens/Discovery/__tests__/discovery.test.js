@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { FEATURED_BARS } from '../../../../dev/sampleCatalog/featuredBars.js';
+import { createTasting } from '../../../../dev/testing/createTasting.js';
 import { createTestDevice } from '../../../../dev/testing/createTestDevice.js';
 import { createTestUser } from '../../../../dev/testing/createTestUser.js';
 import { grantPremium } from '../../../../dev/testing/grantPremium.js';
@@ -85,6 +86,18 @@ describe('with Premium', () => {
     await pressControl('Save');
     await screen.findByRole('button', { name: 'Edit rating' });
     await pressControl('Back');
+
+    expect(await screen.findByText('Based on 1 bar you rated')).toBeOnTheScreen();
+  });
+
+  it('updates the recommendations when a rating arrives from another device', async () => {
+    const user = await createTestUser();
+    await grantPremium(user);
+    const { device } = await renderApp({ user });
+    await screen.findByText(/Rate bars to make it yours/);
+    await user.call('saveTasting', { tasting: createTasting() });
+
+    act(() => device.lifecycle.returnToForeground());
 
     expect(await screen.findByText('Based on 1 bar you rated')).toBeOnTheScreen();
   });
