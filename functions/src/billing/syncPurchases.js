@@ -16,7 +16,7 @@ import { recheckPurchase } from './recheckPurchases.js';
 import { recordPurchase } from './recordPurchase.js';
 
 /** Each Play receipt spends the project's API quota. A carrier's customers can share an address. */
-const SYNC_RATE_LIMIT = { name: 'receipt verifications', maxCount: 300, windowMs: HOUR_MS };
+export const SYNC_RATE_LIMIT = { name: 'receipt verifications', maxCount: 300, windowMs: HOUR_MS };
 
 function getReceiptStatus(purchase, { userId, deviceId }, now) {
   if (purchase.transaction.state === 'pending') return 'pending';

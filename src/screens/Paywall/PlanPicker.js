@@ -23,7 +23,8 @@ import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption.js';
 async function loadPlans(billing) {
   const [plans, isTrialEligible] = await Promise.all([
     billing.getPlans(),
-    billing.getTrialEligibility(),
+    // The store applies a trial by itself, so promising none is safe.
+    billing.getTrialEligibility().catch(() => false),
   ]);
   if (plans.length === 0) throw new Error('getPlans returned no plans');
   return isTrialEligible ? plans : plans.map((plan) => ({ ...plan, trial: null }));

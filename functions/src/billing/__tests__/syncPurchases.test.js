@@ -7,8 +7,9 @@ import { createTasting } from '../../../../dev/testing/createTasting.js';
 import { createTestUser } from '../../../../dev/testing/createTestUser.js';
 import { grantPremium } from '../../../../dev/testing/grantPremium.js';
 import { startApiServer } from '../../../../dev/testing/startApiServer.js';
-import { DAY_MS } from '../../../shared/durations.js';
+import { DAY_MS, HOUR_MS } from '../../../shared/durations.js';
 import { MAX_DEVICE_COUNT } from '../linkPurchase.js';
+import { SYNC_RATE_LIMIT } from '../syncPurchases.js';
 
 jest.mock('firebase-functions/logger');
 
@@ -241,5 +242,33 @@ describe('devices', () => {
 
     expect(await sendReceipt(createGuest(), receipt, { isRestore: true })).toBe('granted');
     expect(await Promise.all(guests.map(hasPremium))).toEqual([false, true, true, true, true]);
+  });
+});
+
+describe('a caller at the limit of receipt verifications', () => {
+  const createReceipt = () => createFakeReceipt({ purchaseKey: randomUUID() });
+  let guest;
+
+  beforeEach(async () => {
+    jest.replaceProperty(SYNC_RATE_LIMIT, 'maxCount', 1);
+    guest = createGuest();
+    await sendReceipt(guest, createReceipt());
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  it('receives 429 for another receipt', async () => {
+    const { status, body } = await guest.send('syncPurchases', { receipts: [createReceipt()] });
+
+    expect([status, body.error.code]).toEqual([429, 'rate_limited']);
+  });
+
+  it('still reads its entitlement', async () => {
+    expect((await guest.call('syncPurchases')).entitlement.isPremium).toBe(true);
+  });
+
+  it('can send a receipt in the next hour', async () => {
+    now = new Date(now.getTime() + HOUR_MS);
+
+    expect(await sendReceipt(guest, createReceipt())).toBe('granted');
   });
 });

@@ -113,11 +113,9 @@ describe('Premium detail', () => {
 
 describe('the paywall', () => {
   it('shows three plans, the trial and its terms to an eligible user', async () => {
-    const { device, services } = await renderWithBilling('premium');
+    await renderWithBilling('premium');
 
     const plans = await screen.findAllByRole('radio');
-    await pressControl('Terms', 'link');
-    await pressControl('Privacy', 'link');
 
     expect(plans.map(({ props }) => props.accessibilityLabel)).toEqual([
       'Yearly · $19.99 · 7 days free, then billed yearly · Save 44%',
@@ -125,6 +123,14 @@ describe('the paywall', () => {
       'Lifetime · $49.99 · Pay once',
     ]);
     expect(screen.getByText(/^7 days free, then \$19.99 a year. Renews/)).toBeOnTheScreen();
+  });
+
+  it('links to the terms and the privacy policy', async () => {
+    const { device, services } = await renderWithBilling('premium');
+
+    await pressControl('Terms', 'link');
+    await pressControl('Privacy', 'link');
+
     expect(device.links.openedUrls).toEqual([
       `${services.apiUrl}/terms`,
       `${services.apiUrl}/privacy`,
@@ -138,7 +144,15 @@ describe('the paywall', () => {
     expect(screen.queryByText(/free/i)).toBeNull();
   });
 
-  it('explains a failed purchase and stays silent about a cancelled one', async () => {
+  it('sells the plans without a trial when the eligibility check fails', async () => {
+    const getTrialEligibility = () => Promise.reject(new Error('subscriptionGroupIdIOS is null'));
+    const billing = { ...createFakeBilling(), getTrialEligibility };
+    await renderApp({ device: await createTestDevice({ billing }), path: 'premium' });
+
+    expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
+  });
+
+  it('replaces the notice of a failed purchase with none when the next is cancelled', async () => {
     const { device } = await renderWithBilling('premium', { purchaseStatus: 'failed' });
     await pressControl('Start free trial');
     expect(await screen.findByRole('alert')).toHaveTextContent(/didn't go through/);
