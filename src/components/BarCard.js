@@ -24,7 +24,7 @@ function DetailLine({ bar: { makerName, cocoaPercent } }) {
         {makerName}
       </AppText>
       {cocoaPercent !== null && (
-        <AppText {...DETAIL_TEXT}>
+        <AppText {...DETAIL_TEXT} style={styles.percent}>
           {makerName && ' · '}
           {formatCocoaPercent(cocoaPercent)}
         </AppText>
@@ -63,6 +63,7 @@ export const BarCard = memo(function BarCard({ bar, caption, onPress }) {
 const styles = StyleSheet.create({
   texts: { gap: 2, paddingTop: SPACING.sm },
   detailLine: { flexDirection: 'row' },
+  percent: { flexShrink: 0 },
   maker: { flexShrink: 1 },
   score: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 });

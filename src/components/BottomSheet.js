@@ -1,4 +1,4 @@
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, SPACING } from '../theme.js';
 import { AppText } from './AppText.js';
 import { IconAction } from './IconAction.js';
+import { ModalOverlay } from './ModalOverlay.js';
 
 /**
  * A sheet that is open while it is rendered. It is a native modal, so it also covers modal screens.
@@ -15,17 +16,8 @@ export function BottomSheet({ title, isTall, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, { backgroundColor: colors.backdrop }]}
-      >
+    <ModalOverlay onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.filled}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -51,12 +43,11 @@ export function BottomSheet({ title, isTall, onClose, children }) {
           {children}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   filled: { flex: 1 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   header: {

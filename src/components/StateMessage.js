@@ -32,10 +32,12 @@ export function StateMessage({
         )}
       </View>
       {children}
-      <View style={styles.actions}>
-        {action && <AppButton {...action} />}
-        {secondaryAction && <AppButton mode="text" {...secondaryAction} />}
-      </View>
+      {action && (
+        <View style={styles.actions}>
+          <AppButton {...action} />
+          {secondaryAction && <AppButton mode="text" {...secondaryAction} />}
+        </View>
+      )}
     </View>
   );
   if (isInline) return content;

@@ -1,6 +1,8 @@
 import { getScoreBand } from '../../functions/shared/score.js';
 import { formatCocoaPercent, joinDetails } from './formatText.js';
 
+const MAX_LISTED_COUNTRY_COUNT = 2;
+
 export function listOriginCountries(bar) {
   return [...new Set(bar.origins.map((origin) => origin.country))];
 }
@@ -12,8 +14,12 @@ export function formatShortBarDetails(bar) {
 
 /** "Alder & Pod · Madagascar · 72%" */
 export function formatBarDetails(bar) {
-  const countries = listOriginCountries(bar).join(', ');
-  return joinDetails([bar.makerName, countries, formatCocoaPercent(bar.cocoaPercent)]);
+  const countries = listOriginCountries(bar);
+  const originText =
+    countries.length > MAX_LISTED_COUNTRY_COUNT
+      ? `${countries.length} origins`
+      : countries.join(', ');
+  return joinDetails([bar.makerName, originText, formatCocoaPercent(bar.cocoaPercent)]);
 }
 
 export function isLabelScore(bar) {
