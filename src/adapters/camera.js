@@ -1,5 +1,5 @@
 import { Camera, CameraView } from 'expo-camera';
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SYMBOLOGIES } from '../../functions/shared/barcode.js';
@@ -9,6 +9,10 @@ const BARCODE_SCANNER_SETTINGS = { barcodeTypes: SYMBOLOGIES };
 
 function CameraPreview({ ref, isTorchOn = false, onBarcode, onError }) {
   const cameraViewRef = useRef(null);
+  // Android restarts the camera whenever scanning is switched, so once on it stays on.
+  const [isScanningOn, setIsScanningOn] = useState(false);
+  if (onBarcode && !isScanningOn) setIsScanningOn(true);
+  const reportBarcode = ({ data, type }) => onBarcode?.({ text: data, symbology: type });
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -24,9 +28,7 @@ function CameraPreview({ ref, isTorchOn = false, onBarcode, onError }) {
       facing="back"
       enableTorch={isTorchOn}
       barcodeScannerSettings={BARCODE_SCANNER_SETTINGS}
-      onBarcodeScanned={
-        onBarcode && (({ data, type }) => onBarcode({ text: data, symbology: type }))
-      }
+      onBarcodeScanned={isScanningOn ? reportBarcode : undefined}
       onMountError={onError}
     />
   );

@@ -64,6 +64,7 @@ export function createApiClient({ http, deviceId, isOnline, getCredentials, onUn
   async function call(callName, input = {}, options = {}) {
     if (!isOnline()) throw new RequestError('offline', `${callName} needs a connection`);
     const { timeoutMs = REQUEST_TIMEOUT_MS, signal: callerSignal } = options;
+    if (callerSignal?.aborted) throw new RequestError('cancelled', `${callName} was cancelled`);
     return runWithTimeout(callName, { timeoutMs, callerSignal }, (signal) =>
       send(callName, input, options, signal),
     );

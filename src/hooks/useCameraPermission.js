@@ -8,10 +8,17 @@ export function useCameraPermission() {
   const [permission, setPermission] = useState('unknown');
 
   useEffect(() => {
-    const applyResponse = ({ granted }) => setPermission(granted ? 'granted' : 'denied');
-    camera.requestPermission().then(applyResponse);
+    async function updatePermission(readPermission) {
+      try {
+        setPermission((await readPermission()).granted ? 'granted' : 'denied');
+      } catch (error) {
+        console.warn(`The camera permission was not read: ${error.message}`);
+        setPermission('denied');
+      }
+    }
+    updatePermission(camera.requestPermission);
     // The user may have changed the permission in Settings.
-    return lifecycle.onForeground(() => camera.getPermission().then(applyResponse));
+    return lifecycle.onForeground(() => updatePermission(camera.getPermission));
   }, [camera, lifecycle]);
   return permission;
 }

@@ -1,3 +1,5 @@
+import { getStateFromPath } from '@react-navigation/native';
+
 import { ROUTES } from '../constants/routes.js';
 
 const LINK_CONFIG = {
@@ -27,11 +29,31 @@ const LINK_CONFIG = {
   },
 };
 
+const BARCODE_PATTERN = /^\d{8,14}$/;
+
+/** Any app or web page can open a link, and the scanner spends a scan on its `barcode` param. */
+const QUERY_PARAMETER_BY_PATHNAME = new Map([
+  ['add-bar', { name: 'barcode', pattern: BARCODE_PATTERN }],
+  ['my-bars', { name: 'tab', pattern: /^submissions$/ }],
+  ['search', { name: 'unmatchedBarcode', pattern: BARCODE_PATTERN }],
+  ['wrapper-photo', { name: 'unmatchedBarcode', pattern: BARCODE_PATTERN }],
+]);
+
+/** React Navigation would pass every query parameter of `path` to the screen. */
+function removeUnsupportedParameters(path) {
+  const [pathname, query = ''] = path.replace(/^\//, '').split('?');
+  const parameter = QUERY_PARAMETER_BY_PATHNAME.get(pathname);
+  if (!parameter) return pathname;
+  const value = new URLSearchParams(query).get(parameter.name) ?? '';
+  return parameter.pattern.test(value) ? `${pathname}?${parameter.name}=${value}` : pathname;
+}
+
 /** Returns React Navigation's configuration for `nibnote://` links. */
 export function createLinking(links) {
   return {
     prefixes: ['nibnote://'],
     config: LINK_CONFIG,
+    getStateFromPath: (path, config) => getStateFromPath(removeUnsupportedParameters(path), config),
     getInitialURL: links.getInitialUrl,
     subscribe: links.subscribe,
   };

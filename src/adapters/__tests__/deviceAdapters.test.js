@@ -64,6 +64,13 @@ describe('camera', () => {
     render(<camera.Preview />);
     expect(getCameraViewProps().onBarcodeScanned).toBeUndefined();
   });
+
+  it('keeps native scanning on while the listener is paused', () => {
+    const onBarcode = jest.fn();
+    render(<camera.Preview onBarcode={onBarcode} />).rerender(<camera.Preview />);
+    getCameraViewProps().onBarcodeScanned({ data: '04252614', type: 'upc_e' });
+    expect(onBarcode).not.toHaveBeenCalled();
+  });
 });
 
 describe('network', () => {

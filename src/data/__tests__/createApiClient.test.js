@@ -50,6 +50,16 @@ describe('createApiClient', () => {
     expect(post).not.toHaveBeenCalled();
   });
 
+  it('sends nothing when its signal is already aborted', async () => {
+    const { call, post } = createClient();
+    const controller = new AbortController();
+    controller.abort();
+    await expect(call('lookupBarcode', {}, { signal: controller.signal })).rejects.toMatchObject({
+      code: 'cancelled',
+    });
+    expect(post).not.toHaveBeenCalled();
+  });
+
   it('applies the timeout to the token refresh', async () => {
     const { call } = createClient({ getCredentials: neverSettle });
     await expect(call('getBar', {}, { timeoutMs: 1 })).rejects.toMatchObject({ code: 'timeout' });

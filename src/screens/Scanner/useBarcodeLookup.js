@@ -8,8 +8,7 @@ import { getBarCacheEntry } from '../../data/cachedResponses.js';
 import { cacheResponse, getQueryKey } from '../../hooks/useApiQuery.js';
 import { useRuntime } from '../../hooks/useRuntime.js';
 import { useViewer } from '../../hooks/useViewer.js';
-
-const SCANNING = { phase: 'scanning' };
+import { getResumedState, getStateAfterScan, INITIAL_STATE } from './lookupStates.js';
 
 /** Returns a function that acts on a `lookupBarcode` response and returns the next state, if any. */
 function useResponseHandler() {
@@ -24,7 +23,7 @@ function useResponseHandler() {
       navigation.replace(ROUTES.paywall, { reason: 'scanLimit' });
       return null;
     }
-    if (pendingScan?.scanId === scan.scanId) clearPendingScan();
+    if (pendingScan?.barcode === scan.barcode) clearPendingScan();
     if (result === 'blocked') return { phase: 'limitReached', scanLimit };
     if (result === 'unmatched') {
       const [gtin] = parseBarcode(scan.barcode, scan.symbology).gtins;
@@ -43,13 +42,6 @@ function useResponseHandler() {
   };
 }
 
-/** Returns the state that follows reading `scan`. An unreadable code keeps the camera scanning. */
-function getStateForScan(scan) {
-  const { status } = parseBarcode(scan.barcode ?? '', scan.symbology);
-  if (status === 'invalid') return SCANNING;
-  return status === 'storeCode' ? { phase: 'storeCode' } : { phase: 'lookingUp', scan };
-}
-
 /**
  * Runs one lookup at a time. `state.phase` is scanning, lookingUp, unmatched, inReview, storeCode,
  * limitReached or failed. `initialScan`, a typed or pending scan, is looked up at once.
@@ -63,11 +55,13 @@ export function useBarcodeLookup(initialScan = {}) {
     barcode,
     symbology,
   });
-  const [state, setState] = useState(() => getStateForScan(createScan(initialScan)));
+  const [state, setState] = useState(() =>
+    getStateAfterScan(INITIAL_STATE, createScan(initialScan), Date.now()),
+  );
 
   const finishLookup = useEffectEvent((scan, response) => {
     const nextState = handleResponse(scan, response);
-    if (nextState) setState(nextState);
+    if (nextState) setState({ ...nextState, scan });
   });
 
   useEffect(() => {
@@ -92,16 +86,16 @@ export function useBarcodeLookup(initialScan = {}) {
   }, [navigation, services, state, stores]);
 
   function submitBarcode({ text, symbology }) {
-    const nextState = getStateForScan(createScan({ barcode: text, symbology }));
-    // The camera reports a code several times before the next render; only the first one counts.
-    setState((currentState) => (currentState === SCANNING ? nextState : currentState));
+    const scan = createScan({ barcode: text, symbology });
+    const timeMs = Date.now();
+    setState((currentState) => getStateAfterScan(currentState, scan, timeMs));
   }
 
   return {
     state,
     submitBarcode,
-    resumeScanning: () => setState(SCANNING),
+    resumeScanning: () => setState(getResumedState(state, Date.now())),
     // A retry repeats the scanId, so the server counts the scan once.
-    retry: () => setState(getStateForScan(state.scan)),
+    retry: () => setState({ phase: 'lookingUp', scan: state.scan }),
   };
 }

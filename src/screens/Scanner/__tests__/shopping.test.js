@@ -7,6 +7,8 @@ import { createTestDevice } from '../../../../dev/testing/createTestDevice.js';
 import { enterText, pressControl, renderApp } from '../../../../dev/testing/renderApp.js';
 import { scanBarcode } from '../../../../dev/testing/scanBarcode.js';
 
+const PENDING_SCAN_KEY = 'v1/device/pendingScan';
+
 function findHeading(name) {
   return screen.findByRole('heading', { name });
 }
@@ -75,6 +77,30 @@ describe('Scanner', () => {
     act(() => device.lifecycle.returnToForeground());
     await scanBarcode(device, SAMPLE_BARCODES.piura);
     expect(await findHeading('Piura Blanco')).toBeOnTheScreen();
+  });
+
+  it('offers typing when the permission request fails', async () => {
+    const device = await createTestDevice();
+    device.camera.requestPermission = () => Promise.reject(new Error('No current activity'));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    await renderApp({ device, path: 'scan' });
+    await findHeading('Camera access is off');
+    expect(screen.getByRole('button', { name: 'Type it' })).toBeOnTheScreen();
+  });
+
+  it('does not spend a scan on the barcode in a link', async () => {
+    const { device } = await renderApp({ path: `scan?barcode=${SAMPLE_BARCODES.piura}` });
+    expect(await screen.findByText('Point at the barcode')).toBeOnTheScreen();
+    expect(device.httpFaults.listInputs('lookupBarcode')).toEqual([]);
+  });
+
+  it('counts an unknown barcode once when it stays in view', async () => {
+    const { device } = await renderApp({ path: 'scan' });
+    await scanBarcode(device, UNKNOWN_BARCODE);
+    await pressControl('Scan another');
+    await scanBarcode(device, UNKNOWN_BARCODE);
+    await waitFor(() => expect(screen.queryByText('Looking it up…')).toBeNull());
+    expect(await getServerScanCount(device)).toBe(1);
   });
 
   it('sends one request for five camera events in one tick', async () => {
@@ -169,7 +195,60 @@ describe('Scanner', () => {
   });
 });
 
+describe('a PendingScan', () => {
+  async function createDeviceWithPendingScan() {
+    const device = await createTestDevice();
+    const pendingScan = {
+      scanId: device.createUuid(),
+      barcode: SAMPLE_BARCODES.piura,
+      symbology: 'ean13',
+      createdAt: new Date().toISOString(),
+    };
+    device.keyValueStorage.values.set(PENDING_SCAN_KEY, JSON.stringify(pendingScan));
+    return device;
+  }
+
+  it('is removed when its barcode is scanned on a later day', async () => {
+    const device = await createDeviceWithPendingScan();
+    await renderApp({ device, path: 'scan' });
+    await scanBarcode(device, SAMPLE_BARCODES.piura);
+    await findHeading('Piura Blanco');
+    expect(device.keyValueStorage.values.has(PENDING_SCAN_KEY)).toBe(false);
+  });
+
+  it('waits for a connection', async () => {
+    const device = await createDeviceWithPendingScan();
+    await device.billing.purchase('lifetime');
+    device.httpFaults.setFault('refused', 'lookupBarcode');
+    const { restart } = await renderApp({ device });
+    await findHeading("Couldn't look that up");
+    device.httpFaults.setFault(null, 'lookupBarcode');
+    act(() => device.network.setOnline(false));
+
+    await restart();
+    await screen.findByText('0/100 today');
+    act(() => device.network.setOnline(true));
+
+    expect(await findHeading('Piura Blanco')).toBeOnTheScreen();
+  });
+});
+
 describe('Home', () => {
+  it('resets the scan count on returning to the foreground on the next day', async () => {
+    const device = await createTestDevice();
+    const { restart } = await renderApp({ device, path: 'scan' });
+    await scanBarcode(device, SAMPLE_BARCODES.piura);
+    await findHeading('Piura Blanco');
+    await restart();
+    await screen.findByText('1/5 today');
+
+    const yesterdaysUsage = { day: '2020-01-01', scanCount: 1 };
+    device.keyValueStorage.values.set('v1/guest/scanUsage', JSON.stringify(yesterdaysUsage));
+    act(() => device.lifecycle.returnToForeground());
+
+    expect(await screen.findByText('0/5 today')).toBeOnTheScreen();
+  });
+
   it('loads with one request', async () => {
     const { device } = await renderApp();
     await screen.findAllByText('Sambirano Valley');
