@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FEATURED_BARS } from '../../../../dev/sampleCatalog/featuredBars.js';
 import { createTasting } from '../../../../dev/testing/createTasting.js';
@@ -70,6 +70,8 @@ describe('with Premium', () => {
   it('shows the last recommendations after an offline restart', async () => {
     const { device, restart } = await renderPremiumGuest();
     await screen.findByText(/Rate bars to make it yours/);
+    // Offline, Home shows the recommendations only among its cached shelves.
+    await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
     act(() => device.network.setOnline(false));
     await restart();
 
