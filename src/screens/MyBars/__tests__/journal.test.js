@@ -251,25 +251,43 @@ describe('My Bars', () => {
     expect(await screen.findByText('Scan or search to start your collection.')).toBeOnTheScreen();
   });
 
-  it('sorts, filters and searches offline', async () => {
-    const { device } = await renderCollection();
-    act(() => device.network.setOnline(false));
+  describe('offline', () => {
+    beforeEach(async () => {
+      const { device } = await renderCollection();
+      act(() => device.network.setOnline(false));
+    });
 
-    await pressControl('Sort by Newest');
-    await pressControl('My rating', 'menuitem');
-    await expectRows([piura, sambirano, hazelnutMilk]);
-    await pressControl('Want to try', 'tab');
-    await expectRows([hazelnutMilk]);
-    await pressControl('All', 'tab');
-    await pressControl('Filter');
-    await pressControl('Origin');
-    await pressControl(/Peru/, 'checkbox');
-    await pressControl('Done');
-    await expectRows([piura]);
-    await pressControl('Clear filters');
-    await pressControl('Search My Bars');
-    await enterText('Search bars and notes', 'lisbon');
-    await expectRows([sambirano]);
+    it('sorts by rating', async () => {
+      await pressControl('Sort by Newest');
+      await pressControl('My rating', 'menuitem');
+
+      await expectRows([piura, sambirano, hazelnutMilk]);
+    });
+
+    it('lists the untasted bars under Want to try', async () => {
+      await pressControl('Want to try', 'tab');
+
+      await expectRows([hazelnutMilk]);
+    });
+
+    it('filters by origin until the filters are cleared', async () => {
+      await pressControl('Filter');
+      await pressControl('Origin');
+      await pressControl(/Peru/, 'checkbox');
+      await pressControl('Done');
+      await expectRows([piura]);
+
+      await pressControl('Clear filters');
+
+      await expectRows([sambirano, piura, hazelnutMilk]);
+    });
+
+    it('searches the notes', async () => {
+      await pressControl('Search My Bars');
+      await enterText('Search bars and notes', 'lisbon');
+
+      await expectRows([sambirano]);
+    });
   });
 
   it('removes a bar with a swipe alone', async () => {
@@ -348,7 +366,16 @@ describe('My Bars', () => {
 });
 
 describe('Export and import', () => {
-  it('moves a journal to another account, after refusing a file that is no backup', async () => {
+  it('refuses a file that is not a backup', async () => {
+    const { device } = await renderApp({ user, path: 'backup' });
+    device.files.offerFile('notes.json', '[]');
+
+    await pressControl(/^Import backup/);
+
+    expect(await screen.findByText(/isn't a Nibnote backup/)).toBeOnTheScreen();
+  });
+
+  it('moves a journal to another account', async () => {
     const tasting = await storeTasting({ note: 'Exported' });
     const { device, restart } = await renderApp({ user, path: 'backup' });
     await pressControl(/^Export backup/);
@@ -357,9 +384,6 @@ describe('Export and import', () => {
 
     user = await createTestUser();
     await restart({ user, path: 'backup' });
-    device.files.offerFile('notes.json', '[]');
-    await pressControl(/^Import backup/);
-    expect(await screen.findByText(/isn't a Nibnote backup/)).toBeOnTheScreen();
     device.files.offerFile('backup.json', backupText);
     await pressControl(/^Import backup/);
 
