@@ -14,6 +14,7 @@ const realFetch = globalThis.fetch;
 let device;
 let user;
 let runtime;
+let setTimeoutSpy;
 
 async function launchApp(signedInUser) {
   runtime?.stop();
@@ -60,9 +61,12 @@ async function listAccountKeys() {
 beforeEach(async () => {
   [device, user] = await Promise.all([createTestDevice(), createTestUser()]);
   jest.spyOn(console, 'warn').mockImplementation(() => {});
+  setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
 });
 afterEach(() => {
   runtime.stop();
+  // Firebase clears its 60 s timeout only on a response; the timer would keep the worker alive.
+  for (const { value: timer } of setTimeoutSpy.mock.results) clearTimeout(timer);
   jest.restoreAllMocks();
 });
 
@@ -187,6 +191,7 @@ describe('deleteAccount', () => {
   it('works when the device storage is full', async () => {
     device.keyValueStorage.isFull = true;
     await deleteAccount(runtime);
+    device.keyValueStorage.isFull = false;
     expect((await user.send('getAccount')).status).toBe(401);
   });
 
