@@ -5,12 +5,14 @@ import { DARK_THEME } from '../theme.js';
 
 const MAX_LINE_COUNT = 4;
 const TAB_BAR_CLEARANCE = 72;
+/** Android attaches the snackbar to a dialog that is still closing, which would remove both. */
+const DIALOG_CLOSE_DELAY_MS = 100;
 
 /** `show({ text, action?: { text, onPress } })` confirms an action. Errors belong inline. */
 export const snackbar = {
   show({ text, action }) {
     const { colors } = DARK_THEME;
-    Snackbar.show({
+    const options = {
       text,
       duration: Snackbar.LENGTH_LONG,
       numberOfLines: MAX_LINE_COUNT,
@@ -18,8 +20,13 @@ export const snackbar = {
       backgroundColor: colors.surfaceVariant,
       textColor: colors.onSurface,
       ...(action && { action: { ...action, textColor: colors.primary } }),
-    });
+    };
+    if (Platform.OS === 'android') {
+      setTimeout(() => Snackbar.show(options), DIALOG_CLOSE_DELAY_MS);
+      return;
+    }
+    Snackbar.show(options);
     // The native iOS view makes no announcement of its own.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    AccessibilityInfo.announceForAccessibility(text);
   },
 };

@@ -1,4 +1,6 @@
 const FORMAT_VERSION = 1;
+/** AsyncStorage's multiGet is quadratic in its key count, and each chunk yields the JS thread. */
+const READ_CHUNK_SIZE = 250;
 
 export const DEVICE_SCOPE = 'device';
 export const CACHE_SCOPE = 'cache';
@@ -35,10 +37,13 @@ export function createScopedStorage(keyValueStorage, scope) {
 
   /** Returns the valid records whose names start with `namePrefix`. */
   async function readAll(namePrefix, schema) {
-    const entries = await keyValueStorage.multiGet(await listKeys(namePrefix));
-    return entries
-      .map(([key, text]) => parseRecord(key, text, schema))
-      .filter((record) => record !== null);
+    const keys = await listKeys(namePrefix);
+    const records = [];
+    for (let index = 0; index < keys.length; index += READ_CHUNK_SIZE) {
+      const entries = await keyValueStorage.multiGet(keys.slice(index, index + READ_CHUNK_SIZE));
+      records.push(...entries.map(([key, text]) => parseRecord(key, text, schema)));
+    }
+    return records.filter((record) => record !== null);
   }
 
   /** Writes an object of records by name in one storage call. */

@@ -1,11 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
-import { render } from '@testing-library/react-native';
+import { render, waitFor } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import * as Sharing from 'expo-sharing';
+import * as WebBrowser from 'expo-web-browser';
 import { createRef } from 'react';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { Snackbar } from 'react-native-snackbar';
 import { captureRef } from 'react-native-view-shot';
 
@@ -35,6 +36,7 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-linking', () => ({ addEventListener: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 jest.mock('react-native-snackbar', () => ({ Snackbar: { show: jest.fn() } }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
@@ -98,6 +100,12 @@ describe('lifecycle', () => {
 });
 
 describe('links', () => {
+  it('tells the user when no browser opens', async () => {
+    WebBrowser.openBrowserAsync.mockRejectedValueOnce(new Error('No matching browser activity'));
+    await links.openUrl('https://example.org');
+    expect(Snackbar.show.mock.lastCall[0].text).toBe("Couldn't open https://example.org");
+  });
+
   it('reports the URL of an incoming link', () => {
     const listener = jest.fn();
     links.subscribe(listener);
@@ -132,6 +140,15 @@ describe('snackbar', () => {
     const action = { text: 'Undo', onPress: jest.fn() };
     snackbar.show({ text: 'Removed', action });
     expect(Snackbar.show.mock.lastCall[0]).toMatchObject({ text: 'Removed', action });
+  });
+
+  it('waits for a closing dialog on Android', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    Snackbar.show.mockClear();
+    snackbar.show({ text: 'Removed' });
+    platform.restore();
+    expect(Snackbar.show).not.toHaveBeenCalled();
+    await waitFor(() => expect(Snackbar.show).toHaveBeenCalledTimes(1));
   });
 
   it('announces the text on iOS', () => {
