@@ -21,6 +21,7 @@ export function analyzeIngredients({
   allergenStatement = null,
   origins = [],
   cocoaPercent = null,
+  nutrition = null,
 }) {
   const scopedEntriesByIngredient = ingredients.map(findScopedEntries);
   const statementEntries = findScopedEntries(allergenStatement ?? '');
@@ -29,7 +30,7 @@ export function analyzeIngredients({
   );
   return {
     allergens: collectAllergens([...scopedEntriesByIngredient.flat(), ...statementEntries]),
-    labelScore: scoreLabel(entriesByIngredient, { origins, cocoaPercent }),
+    labelScore: scoreLabel(entriesByIngredient, { origins, cocoaPercent, nutrition }),
     ingredientNotes: explainIngredients(entriesByIngredient, cocoaPercent),
   };
 }

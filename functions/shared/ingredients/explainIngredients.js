@@ -1,3 +1,5 @@
+import { isSweetening } from './scoreLabel.js';
+
 const MAX_NOTE_COUNT = 12;
 
 /** Ingredients that weigh too little to change the share of sugar. */
@@ -22,8 +24,15 @@ function findOnlySugar(entriesByIngredient) {
   return otherEntries.length === 1 && otherEntries[0].role === 'sugar' ? otherEntries[0] : null;
 }
 
+/** In another language the glossary finds some allergens and the cocoa, but never the sugar. */
+function isUnsupportedLanguage(entriesByIngredient) {
+  const hasUnknownItem = entriesByIngredient.some((entries) => entries.length === 0);
+  return hasUnknownItem && !entriesByIngredient.flat().some(isSweetening);
+}
+
 /** Returns one "Name: explanation" for each distinct ingredient, in label order. */
 export function explainIngredients(entriesByIngredient, cocoaPercent) {
+  if (isUnsupportedLanguage(entriesByIngredient)) return [];
   const entries = [...new Set(entriesByIngredient.flat())];
   const keys = entries.map((entry) => entry.key);
   const hasSugarShare = cocoaPercent > 0 && cocoaPercent < 100;

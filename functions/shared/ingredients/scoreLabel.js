@@ -1,9 +1,9 @@
 const BASE_POINTS = 20;
 const CRITERION_POINTS = 10;
-const MIN_RECOGNIZED_SHARE = 0.5;
 const MIN_UNSWEETENED_COCOA_PERCENT = 95;
+const MAX_UNSWEETENED_SUGAR_GRAMS = 5;
 
-function isSweetening(entry) {
+export function isSweetening(entry) {
   return entry.role === 'sugar' || entry.role === 'sweetener';
 }
 
@@ -49,27 +49,22 @@ function checkAdditives(entries) {
     : { text: 'No artificial flavor or PGPR listed', isPositive: true };
 }
 
-/** A list without a sweetener is more often truncated or untranslated than sugar-free. */
-function isPlausiblyUnsweetened(entries, recognizedShare, cocoaPercent) {
-  if (cocoaPercent !== null && cocoaPercent >= MIN_UNSWEETENED_COCOA_PERCENT) return true;
-  if (recognizedShare < 1) return false;
-  // Chocolate whose own ingredients are not listed usually holds sugar.
-  if (!entries.some(({ role, key }) => role === 'cocoa' && key !== 'chocolate')) return false;
-  return cocoaPercent === null || entries.some((entry) => entry.role !== 'cocoa');
+/** A list without a sweetener is more often truncated or in another language than sugar-free. */
+function isKnownUnsweetened({ cocoaPercent, nutrition }) {
+  const sugarGrams = nutrition?.sugars ?? Infinity;
+  return cocoaPercent >= MIN_UNSWEETENED_COCOA_PERCENT || sugarGrams <= MAX_UNSWEETENED_SUGAR_GRAMS;
 }
 
 /**
- * Applies the rubric of docs/scoring.md to the glossary entries of each ingredient. Returns null
- * for a list that is mostly unrecognized, names no cocoa ingredient or seems to lack its sugar.
+ * Applies the rubric of docs/scoring.md to the glossary entries of each ingredient. The rubric
+ * rewards absent ingredients, so it returns null unless the list is fully recognized and complete.
  */
-export function scoreLabel(entriesByIngredient, { origins, cocoaPercent }) {
+export function scoreLabel(entriesByIngredient, { origins, cocoaPercent, nutrition }) {
   const entries = entriesByIngredient.flatMap(removeCompoundName);
-  const recognizedCount = entriesByIngredient.filter((matches) => matches.length > 0).length;
-  const recognizedShare = recognizedCount / entriesByIngredient.length;
   const isReadable =
+    entriesByIngredient.every((matches) => matches.length > 0) &&
     entries.some((entry) => entry.role === 'cocoa') &&
-    recognizedShare >= MIN_RECOGNIZED_SHARE &&
-    (entries.some(isSweetening) || isPlausiblyUnsweetened(entries, recognizedShare, cocoaPercent));
+    (entries.some(isSweetening) || isKnownUnsweetened({ cocoaPercent, nutrition }));
   if (!isReadable) return null;
 
   const reasons = [

@@ -5,8 +5,8 @@ export const SWEETENER_ENTRIES = [
     role: 'sugar',
     explanation: 'Refined from cane or beet. It sweetens without adding a flavor of its own.',
     terms: `sugar, sucre, zucchero, azucar, azucares, sucrose, saccharose, saccarosio,
-      sacarosa, suiker, acucar, cukier, cukr, socker, sukker`,
-    stems: 'zucker, suiker',
+      sacarosa`,
+    stems: 'zucker',
   },
   {
     key: 'cane sugar',
