@@ -3,7 +3,7 @@ import { buildHomeShelves } from '../catalog/buildHomeShelves.js';
 import { getRecordCollection } from '../journal/journalRepository.js';
 import { buildTasteModel } from './buildTasteModel.js';
 import { readTastedBarIds } from './readTastedBarIds.js';
-import { explainRecommendation, rankBars, selectRecommendedBars } from './recommendBars.js';
+import { explainRecommendations, rankBars, selectRecommendedBars } from './recommendBars.js';
 
 export const MAX_MODEL_TASTING_COUNT = 200;
 /** A smaller catalog has too few good bars to fill two different shelves. */
@@ -39,11 +39,13 @@ export async function getRecommendations({ firestore, catalogIndex }, { userId }
       : listExcludedBarIds(bars, tastings),
   );
   const rankedBars = rankBars(bars, tasteModel).filter((bar) => !excludedBarIds.has(bar.id));
+  const recommendedBars = selectRecommendedBars(rankedBars, tasteModel);
+  const reasons = explainRecommendations(recommendedBars, tasteModel);
 
   return {
-    recommendations: selectRecommendedBars(rankedBars, tasteModel).map((bar) => ({
+    recommendations: recommendedBars.map((bar, index) => ({
       bar: toBarSummary(bar),
-      reason: explainRecommendation(bar, tasteModel),
+      reason: reasons[index],
     })),
     ratedBarCount: tasteModel.ratedBarCount,
   };

@@ -8,10 +8,15 @@ export const RECOMMENDATION_COUNT = 20;
 const STARS_PER_SCORE_POINT = 0.015;
 const UNSCORED_BAR_SCORE = 30;
 
+const getCountry = (bar) => bar.origins[0]?.country ?? null;
+
+/** One loved origin would otherwise fill the whole list. */
+const PERSONAL_LIMITS = [...MAKER_LIMITS, { getKey: getCountry, maxCount: 4 }];
+
 /** Without ratings, a spread of origins and flavors teaches the most about a user's taste. */
 const STARTER_LIMITS = [
   ...MAKER_LIMITS,
-  { getKey: (bar) => bar.origins[0]?.country ?? null, maxCount: 2 },
+  { getKey: getCountry, maxCount: 2 },
   { getKey: (bar) => bar.flavorTags[0] ?? null, maxCount: 2 },
 ];
 
@@ -50,7 +55,7 @@ export function rankBars(bars, tasteModel) {
 }
 
 export function selectRecommendedBars(rankedBars, tasteModel) {
-  const limits = tasteModel.ratedBarCount === 0 ? STARTER_LIMITS : MAKER_LIMITS;
+  const limits = tasteModel.ratedBarCount === 0 ? STARTER_LIMITS : PERSONAL_LIMITS;
   return selectVariedBars(rankedBars, RECOMMENDATION_COUNT, limits);
 }
 
@@ -62,16 +67,29 @@ function explainByScore({ score, flavorTags, origins }) {
   return origins.length > 0 ? `Scored ${score}, from ${origins[0].country}` : `Scored ${score}`;
 }
 
-/** Returns the text that tells the user why `bar` is recommended. */
-export function explainRecommendation(bar, tasteModel) {
-  const weigh = ({ kind, affinity }) => affinity * REASON_WEIGHTS[kind];
-  const [preference] = tasteModel
-    .getPreferences(bar)
-    .filter(({ affinity, lovedCount }) => affinity > 0 && lovedCount > 0)
-    .sort((first, second) => weigh(second) - weigh(first));
-  if (!preference) return explainByScore(bar);
-
-  const { kind, label, lovedCount } = preference;
+function explainByPreference({ kind, label, lovedCount }) {
   const lovedText = lovedCount === 1 ? 'a bar' : `${lovedCount} bars`;
   return `${REASON_SUBJECTS[kind](label)}, like ${lovedText} you loved`;
+}
+
+/**
+ * Returns for each of `bars` the text that tells the user why it is recommended. A preference
+ * weighs less each time it is cited, so a bar with another good reason gives that one.
+ */
+export function explainRecommendations(bars, tasteModel) {
+  const citationCounts = new Map();
+  const getCitationCount = (preference) => citationCounts.get(preference) ?? 0;
+  const getWeight = (preference) =>
+    (preference.affinity * REASON_WEIGHTS[preference.kind]) /
+    (1 + getCitationCount(preference)) ** 2;
+
+  return bars.map((bar) => {
+    const [preference] = tasteModel
+      .getPreferences(bar)
+      .filter(({ affinity, lovedCount }) => affinity > 0 && lovedCount > 0)
+      .sort((first, second) => getWeight(second) - getWeight(first));
+    if (!preference) return explainByScore(bar);
+    citationCounts.set(preference, getCitationCount(preference) + 1);
+    return explainByPreference(preference);
+  });
 }
