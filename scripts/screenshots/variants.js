@@ -8,4 +8,5 @@ export const VARIANTS = {
   'small-light': { ...SMALL_PHONE, colorScheme: 'light', fontScale: 1 },
   'small-dark': { ...SMALL_PHONE, colorScheme: 'dark', fontScale: 1 },
   'small-large': { ...SMALL_PHONE, colorScheme: 'light', fontScale: 2 },
+  'small-largest': { ...SMALL_PHONE, colorScheme: 'light', fontScale: 3 },
 };

@@ -22,7 +22,11 @@ export function BottomSheet({ title, isTall, onClose, children }) {
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={[{ minHeight: insets.top + SPACING.xxl }, !isTall && styles.filled]}
+          style={[
+            styles.backdrop,
+            { minHeight: insets.top + SPACING.xxl },
+            !isTall && styles.filled,
+          ]}
         />
         <View
           style={[
@@ -48,6 +52,7 @@ export function BottomSheet({ title, isTall, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { outlineStyle: 'solid', outlineWidth: 0 },
   filled: { flex: 1 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   header: {

@@ -10,22 +10,24 @@ import { Touchable } from './Touchable.js';
 /** An inline message with an optional `action` (`{ label, onPress }`). */
 export function Notice({ message, isError, icon, action, style }) {
   const { colors } = useTheme();
-  const isStacked = useIsLargeText() && Boolean(action);
+  const isStacked = useIsLargeText();
   const tone = isError ? 'onErrorContainer' : 'onPrimaryContainer';
   const backgroundColor = isError ? colors.errorContainer : colors.primaryContainer;
   return (
     <View style={[styles.notice, isStacked && styles.stacked, { backgroundColor }, style]}>
-      <Icon
-        name={icon ?? (isError ? 'alert-circle-outline' : 'information-outline')}
-        size={20}
-        tone={tone}
-      />
+      {!isStacked && (
+        <Icon
+          name={icon ?? (isError ? 'alert-circle-outline' : 'information-outline')}
+          size={20}
+          tone={tone}
+        />
+      )}
       <AppText
         role="alert"
         aria-live="polite"
         variant="bodySmall"
         tone={tone}
-        style={[styles.message, !isStacked && styles.inlineMessage]}
+        style={isStacked ? styles.stackedMessage : styles.inlineMessage}
       >
         {message}
       </AppText>
@@ -48,7 +50,7 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADIUS.md,
   },
-  message: { flexGrow: 1, flexShrink: 1 },
-  inlineMessage: { flexBasis: 0 },
+  stackedMessage: { alignSelf: 'stretch' },
+  inlineMessage: { flex: 1 },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
 });

@@ -5,7 +5,8 @@ import { HEADER_HEIGHT, SPACING } from '../theme.js';
 import { AppText } from './AppText.js';
 import { IconAction } from './IconAction.js';
 
-const MAX_FONT_SCALE = 1.4;
+/** Two lines at this scale still fit HEADER_HEIGHT. */
+const MAX_FONT_SCALE = 1.25;
 
 /** The header of a stacked screen: Back (Close when `isModal`), a title and actions as `children`. */
 export function ScreenHeader({ title, isModal, onBack, children }) {

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText.js';
 import { SPACING } from '../theme.js';
 import { AppButton } from './AppButton.js';
 import { AppText } from './AppText.js';
@@ -18,9 +19,10 @@ export function StateMessage({
   isInline,
   children,
 }) {
+  const isLargeText = useIsLargeText();
   const content = (
     <View style={styles.content}>
-      <StateIllustration icon={icon} />
+      {!isLargeText && <StateIllustration icon={icon} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="headlineSmall" isCentered>
           {title}

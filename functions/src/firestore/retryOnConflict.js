@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { GrpcStatus } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 
 import { ApiError } from '../http/ApiError.js';
 
@@ -17,14 +18,18 @@ const BACKOFF_STEP_MS = 10;
  * Under contention this is much faster than `runTransaction`, which takes locks.
  */
 export async function retryOnConflict(operation) {
+  let lastError;
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt += 1) {
     try {
       return await operation();
     } catch (error) {
       if (!CONFLICT_CODES.includes(error.code)) throw error;
+      lastError = error;
       await sleep(Math.random() * attempt * BACKOFF_STEP_MS);
     }
   }
+  // A missing index is also FAILED_PRECONDITION, which only this log would reveal.
+  logger.error(`The write failed in ${MAX_ATTEMPT_COUNT} attempts`, lastError);
   throw new ApiError('unavailable', `The write conflicted in ${MAX_ATTEMPT_COUNT} attempts`);
 }
 
