@@ -42,7 +42,6 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!p-map)'],
   setupFilesAfterEnv: SHARED_SETUP_FILES,
 };
 
