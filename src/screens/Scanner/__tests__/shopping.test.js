@@ -99,7 +99,7 @@ describe('Scanner', () => {
     await scanBarcode(device, UNKNOWN_BARCODE);
     await pressControl('Scan another');
     await scanBarcode(device, UNKNOWN_BARCODE);
-    await waitFor(() => expect(screen.queryByText('Looking it up…')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Looking it up…')).not.toBeOnTheScreen());
     expect(await getServerScanCount(device)).toBe(1);
   });
 

@@ -108,7 +108,7 @@ describe('Search', () => {
     expect(await screen.findByText(/offline. Showing only bars saved/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: FEATURED_ROW })).toBeOnTheScreen();
     await act(() => device.network.setOnline(true));
-    await waitFor(() => expect(screen.queryByText(/only bars saved/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/only bars saved/)).not.toBeOnTheScreen());
   });
 
   it('offers Retry, not "Add this bar", when the request fails and nothing is cached', async () => {
