@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { getUserReference } from '../auth/userDocuments.js';
 import { retryOnConflict, stageConditionalWrite } from '../firestore/retryOnConflict.js';
 import { summarizeGrants, toGrant } from './grants.js';
 
@@ -22,10 +23,6 @@ export function createPurchaseId(store, purchaseKey) {
 
 export function getDeviceReference(firestore, deviceId) {
   return firestore.collection('devices').doc(deviceId);
-}
-
-export function getUserReference(firestore, userId) {
-  return firestore.collection('users').doc(userId);
 }
 
 function readHolders(firestore, getReference, holderIds) {

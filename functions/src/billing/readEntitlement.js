@@ -1,5 +1,6 @@
 import { findLatestSubscription, isGrantActive, summarizeGrants } from './grants.js';
-import { getDeviceReference, getUserReference } from './purchaseRepository.js';
+import { getUserReference } from '../auth/userDocuments.js';
+import { getDeviceReference } from './purchaseRepository.js';
 
 /** Returns the documents that hold the caller's entitlement, for use in one `getAll`. */
 export function getEntitlementReferences(firestore, { userId, deviceId }) {

@@ -1,13 +1,14 @@
+import { getUserReference } from '../auth/userDocuments.js';
 import { getRecordId } from '../../shared/journalRecords.js';
 import { retryOnConflict, stageConditionalWrite } from '../firestore/retryOnConflict.js';
 
 export function getRecordCollection(firestore, userId, kind) {
-  return firestore.collection('users').doc(userId).collection(kind);
+  return getUserReference(firestore, userId).collection(kind);
 }
 
 /** The head document holds the `changedAtMs` of the user's latest journal change. */
 export function getHeadReference(firestore, userId) {
-  return firestore.collection('users').doc(userId).collection('journal').doc('head');
+  return getUserReference(firestore, userId).collection('journal').doc('head');
 }
 
 /** Returns the API form of a stored record, or null if the document does not exist. */
