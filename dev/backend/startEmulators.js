@@ -96,6 +96,8 @@ export async function startEmulators(onExit) {
   onExit(async () => {
     subprocess.kill();
     await subprocess;
+    // A CLI that stops while it loads the functions leaves that process behind in its group.
+    await execa('kill', ['-KILL', '--', `-${subprocess.pid}`], { reject: false });
     await rm(configPath, { force: true });
     await rm(temporaryDirectory, { recursive: true, force: true });
   });

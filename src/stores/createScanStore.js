@@ -53,6 +53,20 @@ export async function createScanStore({ api, stores, deviceStorage, getAccountSt
     return response;
   }
 
+  function refreshScanCount(options) {
+    return callAndRecordCount('getScanQuota', {}, options);
+  }
+
+  async function lookupBarcode(scan, options) {
+    try {
+      return await callAndRecordCount('lookupBarcode', scan, options);
+    } catch (error) {
+      // The server counts a request that reached it, even if the app no longer waits for it.
+      if (error.code === 'cancelled') refreshScanCount().catch(console.warn);
+      throw error;
+    }
+  }
+
   async function reloadStoredCount() {
     store.setState({ scanCount: await readStoredCount(getUserId()) });
   }
@@ -64,8 +78,8 @@ export async function createScanStore({ api, stores, deviceStorage, getAccountSt
   const store = createStore((set) => ({
     scanCount,
     pendingScan,
-    lookupBarcode: (scan, options) => callAndRecordCount('lookupBarcode', scan, options),
-    refreshScanCount: (options) => callAndRecordCount('getScanQuota', {}, options),
+    lookupBarcode,
+    refreshScanCount,
     savePendingScan({ scanId, barcode, symbology }) {
       const scan = { scanId, barcode, symbology, createdAt: new Date().toISOString() };
       set({ pendingScan: scan });

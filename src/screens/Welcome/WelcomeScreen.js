@@ -14,7 +14,7 @@ import { PanelPicture, WELCOME_PANELS } from './WelcomePanels.js';
 
 /** The height that the text, the page dots and the buttons need below the picture. */
 const TEXT_AREA_HEIGHT = 330;
-const LARGE_TEXT_PICTURE_RATIO = 0.3;
+const LARGE_TEXT_PICTURE_RATIO = 0.22;
 
 function WelcomePanel({ panel }) {
   const { colors } = useTheme();
@@ -25,7 +25,7 @@ function WelcomePanel({ panel }) {
     : height - TEXT_AREA_HEIGHT - insets.bottom;
   const availableSize = Math.min(width * 0.8, heroHeight - insets.top - SPACING.lg);
   return (
-    <ScrollView style={{ width }} bounces={false} showsVerticalScrollIndicator={false}>
+    <ScrollView style={{ width }} bounces={false} persistentScrollbar>
       <View
         style={[
           styles.hero,

@@ -71,7 +71,9 @@ describe('with Premium', () => {
     const { device, restart } = await renderPremiumGuest();
     await screen.findByText(/Rate bars to make it yours/);
     // Offline, Home shows the recommendations only among its cached shelves.
-    await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
+    await waitFor(() =>
+      expect(screen.queryAllByLabelText('Loading')[0] ?? null).not.toBeOnTheScreen(),
+    );
     act(() => device.network.setOnline(false));
     await restart();
 

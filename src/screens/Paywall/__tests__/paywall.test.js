@@ -160,7 +160,7 @@ describe('the paywall', () => {
     device.billing.configure({ purchaseStatus: 'cancelled' });
     await pressControl('Start free trial');
 
-    await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
     expect(await screen.findAllByRole('radio', { disabled: false })).toHaveLength(3);
   });
 

@@ -83,7 +83,7 @@ describe('signing in', () => {
     await openEmailedLink(email, 'VERIFY_EMAIL');
     act(() => device.lifecycle.returnToForeground());
 
-    await waitFor(() => expect(screen.queryByText('Verify your e-mail')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Verify your e-mail')).not.toBeOnTheScreen());
   });
 
   it('works with a password that was reset', async () => {
