@@ -12,6 +12,9 @@ import { useTastingDraft } from './useTastingDraft.js';
 
 const EMPTY_CONTENT = { rating: null, flavorTags: [], note: '', buyAgain: null };
 
+const SESSION_ENDED_MESSAGE =
+  'Your session has ended. Sign in to the same account to save this; your draft is kept.';
+
 function getContent({ rating, flavorTags, note, buyAgain }) {
   return { rating, flavorTags, note, buyAgain };
 }
@@ -20,6 +23,8 @@ export function useRatingForm({ bar, tastingId: editedId, prefill }) {
   const navigation = useNavigation();
   const { createUuid, haptics, snackbar } = useServices();
   const { userId } = useViewer();
+  const [ownerId] = useState(userId);
+  const hasOwnerLeft = ownerId !== null && ownerId !== userId;
   const journal = useJournal();
   const [editedTasting] = useState(() => journal.tastings.get(editedId)?.record ?? null);
   // One id for the life of the form makes a double tap on Save store one tasting.
@@ -57,6 +62,12 @@ export function useRatingForm({ bar, tastingId: editedId, prefill }) {
   const saving = useJournalMutation('saveTasting', { onSuccess: handleSaved });
   const deletion = useJournalMutation('deleteTasting', { onSuccess: handleDeleted });
 
+  /** A guest's write passes to the next account that signs in, which may not be the note's owner. */
+  function writeAsOwner(mutation, input) {
+    if (!hasOwnerLeft) mutation.mutate(input);
+    else if (!userId) navigation.navigate(ROUTES.signIn);
+  }
+
   return {
     form,
     draft,
@@ -64,8 +75,10 @@ export function useRatingForm({ bar, tastingId: editedId, prefill }) {
     isSavedRef,
     isDirty: form.formState.isDirty,
     isSaving: saving.isPending,
-    errorMessage: saving.errorMessage ?? deletion.errorMessage,
-    saveTasting: (content) => saving.mutate({ bar, tastingId, content }),
-    deleteTasting: () => deletion.mutate({ tastingId }),
+    errorMessage: hasOwnerLeft
+      ? SESSION_ENDED_MESSAGE
+      : (saving.errorMessage ?? deletion.errorMessage),
+    saveTasting: (content) => writeAsOwner(saving, { bar, tastingId, content }),
+    deleteTasting: () => writeAsOwner(deletion, { tastingId }),
   };
 }

@@ -226,6 +226,48 @@ describe('Rate and note', () => {
 
     await expectServerRecords('tastings', [{ barId: sambirano.id, rating: 5 }]);
   });
+
+  it.each([2, 3])(
+    'saves a long note with one press on a small phone at font scale %d',
+    async (fontScale) => {
+      const note = 'Long. '.repeat(300).trim();
+      await renderApp({ user, path: BAR_PATH, window: { width: 320, height: 568, fontScale } });
+      await pressControl('Rate and note');
+      await setRating(3.5);
+      await enterText('Private note', note);
+      await saveRating();
+      await expectServerRecords('tastings', [{ rating: 3.5, note }]);
+    },
+  );
+
+  describe('when the session ends while the sheet is open', () => {
+    async function saveAfterSessionEnds() {
+      const { device, services } = await renderApp({ user, path: BAR_PATH });
+      await pressControl('Rate and note');
+      await setRating(4);
+      await enterText('Private note', 'Only mine.');
+      await act(() => services.auth.signOut());
+      await screen.findByText(/^Your session has ended/);
+      await pressControl('Save');
+      await screen.findByLabelText('E-mail');
+      return device;
+    }
+
+    it("keeps the note out of the guest's storage", async () => {
+      const { keyValueStorage } = await saveAfterSessionEnds();
+      const keysWithNote = [...keyValueStorage.values]
+        .filter(([, value]) => value.includes('Only mine.'))
+        .map(([key]) => key);
+      expect(keysWithNote).toEqual([`v1/account.${user.userId}/tastingDrafts/${sambirano.id}`]);
+    });
+
+    it('saves the note once its owner has signed in again', async () => {
+      await saveAfterSessionEnds();
+      await signInThroughPrompt(user);
+      await saveRating();
+      await expectServerRecords('tastings', [{ note: 'Only mine.' }]);
+    });
+  });
 });
 
 describe('My Bars', () => {
