@@ -12,6 +12,10 @@ export const RADIUS = { sm: 8, md: 12, card: 16, sheet: 24, pill: 999 };
 export const MIN_TOUCH_SIZE = 48;
 export const HEADER_HEIGHT = 56;
 
+/** Beyond these factors a single word no longer fits the width of a narrow phone. */
+export const MAX_BODY_FONT_SCALE = 2.4;
+export const MAX_HEADING_FONT_SCALE = 1.5;
+
 export const FONT_FAMILIES = {
   heading: 'Fraunces_600SemiBold',
   regular: 'Inter_400Regular',

@@ -1,7 +1,6 @@
 import { Text, useTheme } from 'react-native-paper';
 
-/** Headings start large; beyond this factor one word no longer fits a narrow phone. */
-const MAX_HEADING_FONT_SCALE = 1.5;
+import { MAX_BODY_FONT_SCALE, MAX_HEADING_FONT_SCALE } from '../theme.js';
 
 /** Themed text. `variant` is a key of the theme's fonts and `tone` a key of its colors. */
 export function AppText({
@@ -16,7 +15,7 @@ export function AppText({
   return (
     <Text
       variant={variant}
-      maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : MAX_BODY_FONT_SCALE}
       style={[{ color: colors[tone] }, isCentered && { textAlign: 'center' }, style]}
       {...props}
     />

@@ -34,6 +34,7 @@ export function BottomSheet({ title, isTall, onClose, children }) {
             isTall && styles.filled,
             {
               backgroundColor: colors.background,
+              borderColor: colors.outlineVariant,
               paddingBottom: Math.max(insets.bottom, SPACING.lg),
             },
           ]}
@@ -54,7 +55,14 @@ export function BottomSheet({ title, isTall, onClose, children }) {
 const styles = StyleSheet.create({
   backdrop: { outlineStyle: 'solid', outlineWidth: 0 },
   filled: { flex: 1 },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  sheet: {
+    flexShrink: 1,
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

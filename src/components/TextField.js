@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme.js';
+import { FONT_FAMILIES, MAX_BODY_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme.js';
 import { AppText } from './AppText.js';
 
 /** A labelled input with its `error` or `hint` below. `accessory` sits inside, after the text. */
@@ -41,6 +41,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.onSurfaceVariant}
+          maxFontSizeMultiplier={MAX_BODY_FONT_SCALE}
           selectionColor={colors.primary}
           // A multiline input grows instead, so that the screen scrolls the caret into view.
           scrollEnabled={!props.multiline}

@@ -12,7 +12,12 @@ export const scenarios = [
     async run(preview) {
       const { open, waitForText, scrollTo, capture } = preview;
       const user = await createTestUser();
-      const { tastings } = generateSampleJournal(await listBars(preview));
+      const bars = await listBars(preview);
+      // A taster who agrees with the catalog's notes gives a profile with recurring flavors.
+      const tastings = generateSampleJournal(bars).tastings.map((tasting) => ({
+        ...tasting,
+        flavorTags: bars.find(({ id }) => id === tasting.barId).flavorTags,
+      }));
       await user.call('saveTasting', { tasting: tastings[0] });
       await open('taste-profile', { user });
       await waitForText('Rate 2 more bars');
