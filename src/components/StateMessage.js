@@ -1,10 +1,12 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsLargeText } from '../hooks/useIsLargeText.js';
 import { SPACING } from '../theme.js';
 import { AppButton } from './AppButton.js';
 import { AppText } from './AppText.js';
 import { StateIllustration } from './StateIllustration.js';
+
+const SHORT_SCREEN_HEIGHT = 700;
 
 /**
  * Fills a screen that has no content: an illustration, a message and up to two actions, each the
@@ -20,9 +22,12 @@ export function StateMessage({
   children,
 }) {
   const isLargeText = useIsLargeText();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  // The message and its action matter more than the picture when they do not all fit.
+  const hasIllustration = !isLargeText && !(isInline && isShortScreen);
   const content = (
     <View style={styles.content}>
-      {!isLargeText && <StateIllustration icon={icon} />}
+      {hasIllustration && <StateIllustration icon={icon} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="headlineSmall" isCentered>
           {title}

@@ -3,6 +3,7 @@ import { listOriginCountries } from './describeBar.js';
 
 export const MIN_PROFILE_TASTING_COUNT = 3;
 export const MIN_LIKED_RATING = 3.5;
+export const TOP_TAG_COUNT = 5;
 
 /** The upper bounds reach just below the next bucket, because a percentage can be fractional. */
 const COCOA_BUCKETS = [
@@ -23,18 +24,20 @@ function countByFrequency(keys) {
     .sort((first, second) => second.count - first.count || (first.key < second.key ? -1 : 1));
 }
 
-function findTopFamily(tagKeys) {
-  const families = tagKeys.map((key) => getFlavorTag(key)?.family);
-  const namedFamilies = families.filter((family) => family && family !== 'other');
-  return countByFrequency(namedFamilies)[0]?.key ?? null;
-}
-
 function computeCocoaHistogram(percents) {
   return COCOA_BUCKETS.map((bucket) => {
     const isInBucket = (percent) =>
       percent >= bucket.minCocoaPercent && percent <= bucket.maxCocoaPercent;
     return { ...bucket, count: percents.filter(isInBucket).length };
   });
+}
+
+/** Uses only the charted tags, so that the summary agrees with the chart. */
+function findTopFamily(topTagWeights) {
+  const families = topTagWeights
+    .flatMap(({ key, count }) => Array(count).fill(getFlavorTag(key)?.family))
+    .filter((family) => family && family !== 'other');
+  return countByFrequency(families)[0]?.key ?? null;
 }
 
 function computeOriginAverages(tastings, getBar) {
@@ -62,7 +65,7 @@ function computeOriginAverages(tastings, getBar) {
  */
 export function computeTasteProfile(tastings, getBar) {
   const likedTastings = tastings.filter(({ rating }) => rating >= MIN_LIKED_RATING);
-  const likedTagKeys = likedTastings.flatMap(({ flavorTags }) => flavorTags);
+  const tagWeights = countByFrequency(likedTastings.flatMap(({ flavorTags }) => flavorTags));
   const likedPercents = likedTastings
     .map(({ barId }) => getBar(barId).cocoaPercent)
     .filter((cocoaPercent) => cocoaPercent !== null)
@@ -72,8 +75,8 @@ export function computeTasteProfile(tastings, getBar) {
     tastingCount: tastings.length,
     likedCount: likedTastings.length,
     buyAgainCount: tastings.filter(({ buyAgain }) => buyAgain).length,
-    tagWeights: countByFrequency(likedTagKeys),
-    topFamily: findTopFamily(likedTagKeys),
+    tagWeights,
+    topFamily: findTopFamily(tagWeights.slice(0, TOP_TAG_COUNT)),
     originAverages: computeOriginAverages(tastings, getBar),
     medianCocoaPercent: likedPercents[Math.floor(likedPercents.length / 2)] ?? null,
     cocoaHistogram: computeCocoaHistogram(likedPercents),

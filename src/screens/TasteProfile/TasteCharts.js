@@ -8,16 +8,20 @@ import { Section } from '../../components/Section.js';
 import { StatRow } from '../../components/StatRow.js';
 import { ROUTES } from '../../constants/routes.js';
 import { formatCount, formatNumber } from '../../domain/formatText.js';
-import { MIN_LIKED_RATING, summarizeTasteProfile } from '../../domain/tasteProfile.js';
+import {
+  MIN_LIKED_RATING,
+  summarizeTasteProfile,
+  TOP_TAG_COUNT,
+} from '../../domain/tasteProfile.js';
 import { useOpenTab } from '../../hooks/useOpenTab.js';
 import { CocoaHistogram } from './CocoaHistogram.js';
 import { RankedBarChart } from './RankedBarChart.js';
 
-const MAX_ROW_COUNT = 6;
+const MAX_ORIGIN_COUNT = 5;
 const LIKED_SUBTITLE = `From bars you rated ${MIN_LIKED_RATING} or more`;
 
 function FlavorChart({ tagWeights, openMyBars }) {
-  const rows = tagWeights.slice(0, MAX_ROW_COUNT).map(({ key, count }) => ({
+  const rows = tagWeights.slice(0, TOP_TAG_COUNT).map(({ key, count }) => ({
     label: getFlavorLabel(key),
     value: count,
     valueText: formatNumber(count),
@@ -41,14 +45,16 @@ function FlavorChart({ tagWeights, openMyBars }) {
 function OriginChart({ originAverages, openMyBars }) {
   const { colors } = useTheme();
   if (originAverages.length === 0) return null;
-  const rows = originAverages.slice(0, MAX_ROW_COUNT).map(({ country, averageRating, count }) => ({
-    label: country,
-    value: averageRating,
-    valueText: averageRating.toFixed(1),
-    description: `${country}, ${averageRating.toFixed(1)} stars over ${formatCount(count, 'tasting')}`,
-    color: colors.star,
-    onPress: () => openMyBars({ originCountry: country }),
-  }));
+  const rows = originAverages
+    .slice(0, MAX_ORIGIN_COUNT)
+    .map(({ country, averageRating, count }) => ({
+      label: country,
+      value: averageRating,
+      valueText: averageRating.toFixed(1),
+      description: `${country}, ${averageRating.toFixed(1)} stars over ${formatCount(count, 'tasting')}`,
+      color: colors.star,
+      onPress: () => openMyBars({ originCountry: country }),
+    }));
   return (
     <Section title="Average rating by origin">
       <RankedBarChart rows={rows} maxValue={MAX_RATING} />

@@ -7,22 +7,21 @@ import { AppButton } from '../../components/AppButton.js';
 import { AppText } from '../../components/AppText.js';
 import { Touchable } from '../../components/Touchable.js';
 import { ROUTES } from '../../constants/routes.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useAppStore } from '../../hooks/useRuntime.js';
 import { SPACING } from '../../theme.js';
 import { PanelPicture, WELCOME_PANELS } from './WelcomePanels.js';
 
-/** The height that the text, the page dots and the buttons need below the picture. */
-const TEXT_AREA_HEIGHT = 330;
-const LARGE_TEXT_PICTURE_RATIO = 0.22;
+/** The heights needed below the picture, at the normal text size. */
+const TEXTS_HEIGHT = 170;
+const BUTTONS_HEIGHT = 160;
+const MIN_PICTURE_RATIO = 0.22;
 
 function WelcomePanel({ panel }) {
   const { colors } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const heroHeight = useIsLargeText()
-    ? height * LARGE_TEXT_PICTURE_RATIO
-    : height - TEXT_AREA_HEIGHT - insets.bottom;
+  const textAreaHeight = BUTTONS_HEIGHT + TEXTS_HEIGHT * fontScale + insets.bottom;
+  const heroHeight = Math.max(height * MIN_PICTURE_RATIO, height - textAreaHeight);
   const availableSize = Math.min(width * 0.8, heroHeight - insets.top - SPACING.lg);
   return (
     <ScrollView style={{ width }} bounces={false} persistentScrollbar>
