@@ -20,7 +20,7 @@ const DELIMITER_PATTERN = new RegExp(
   'g',
 );
 
-/** Forms in which an ingredient list names things, but a list of traces does not. */
+/** Forms in which an ingredient list names items, but a list of traces does not. */
 const RECIPE_KEYS = ['milk powder', 'milk fat', 'emulsifier', 'vanilla', 'salt'];
 
 /** An item such as "hazelnuts 12%". A list of traces gives no amounts. */

@@ -73,7 +73,7 @@ function parseItem(item, isFirstSentence) {
     : { ingredient: null, otherText: item };
 }
 
-/** A title such as "Dark chocolate" names one thing; a list names several. */
+/** A title such as "Dark chocolate" names one item; a list names several. */
 function isList(ingredients) {
   const text = ingredients.join(', ');
   return /,(?!\d)/.test(text) && findGlossaryEntries(text).length > 1;

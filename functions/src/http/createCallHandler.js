@@ -25,6 +25,12 @@ export function createCallHandler(services, call) {
         `body must have at most ${maxBodyBytes} bytes, received ${bodyBytes}`,
       );
     }
+    if (bodyBytes > 0 && !request.is('application/json')) {
+      throw new ApiError(
+        'invalid_argument',
+        `Content-Type must be application/json, received ${request.get('Content-Type')}`,
+      );
+    }
     const caller = await authenticateCaller(services.auth, request, call);
     const input = parseInput(call.schema, request.body ?? {});
     response.json((await call.handle(services, caller, input)) ?? {});

@@ -12,9 +12,14 @@ function describeValue(value) {
   return JSON.stringify(value) ?? 'nothing';
 }
 
+/** Words zod's default type message like the schemas' own. Other issues keep their default. */
+function describeIssue({ code, expected }) {
+  return code === 'invalid_type' ? `must be of type ${expected}` : undefined;
+}
+
 /** Returns `body` parsed by `schema`, or throws a 400 error that names each field and value. */
 export function parseInput(schema, body) {
-  const result = schema.safeParse(body, { reportInput: true });
+  const result = schema.safeParse(body, { reportInput: true, error: describeIssue });
   if (result.success) return result.data;
 
   const fields = Object.fromEntries(

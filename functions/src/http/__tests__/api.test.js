@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getBackendUrls } from '../../../../dev/backend/addresses.js';
 import { createApiCaller } from '../../../../dev/testing/createApiCaller.js';
 
 describe('the api function', () => {
@@ -29,6 +30,22 @@ describe('the api function', () => {
       barId: randomUUID(),
     });
     expect(status).toBe(401);
+  });
+
+  it('names the expected type of a body that is not an object', async () => {
+    const { body } = await createApiCaller().send('getBar', []);
+    expect(body.error.message).toBe('body must be of type object, received 0 items');
+  });
+
+  it('names a Content-Type other than JSON', async () => {
+    const response = await fetch(`${getBackendUrls().apiUrl}/searchBars`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'text/plain' },
+      body: '{}',
+    });
+    expect((await response.json()).error.message).toBe(
+      'Content-Type must be application/json, received text/plain',
+    );
   });
 
   it('answers an oversized body with 413', async () => {

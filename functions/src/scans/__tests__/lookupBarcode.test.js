@@ -32,7 +32,7 @@ function createGuest() {
   return createApiCaller({ apiUrl: server.apiUrl });
 }
 
-async function useUpFreeScans(caller, fields) {
+async function exhaustFreeScans(caller, fields) {
   for (let index = 0; index < 5; index += 1) await caller.call('lookupBarcode', createScan(fields));
 }
 
@@ -56,7 +56,7 @@ describe('lookupBarcode', () => {
 
   it('blocks the sixth scan without counting it or returning the bar', async () => {
     const guest = createGuest();
-    await useUpFreeScans(guest);
+    await exhaustFreeScans(guest);
     expect(await guest.call('lookupBarcode', createScan())).toEqual({
       result: 'blocked',
       scanCount: 5,
@@ -108,7 +108,7 @@ describe('lookupBarcode', () => {
     const guest = createGuest();
     const fields = { utcOffsetMinutes: LOS_ANGELES_OFFSET_MINUTES };
     now = new Date('2027-01-10T23:59:00Z');
-    await useUpFreeScans(guest, fields);
+    await exhaustFreeScans(guest, fields);
     now = new Date(time);
     expect((await guest.call('lookupBarcode', createScan(fields))).result).toBe(result);
   });
